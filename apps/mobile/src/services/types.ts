@@ -1,0 +1,4 @@
+/** `undetermined` means that the system prompt can still be shown; `denied` needs Settings. */
+export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
+
+export type Unsubscribe = () => void;

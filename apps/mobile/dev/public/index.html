@@ -1,0 +1,61 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#070A18" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body {
+        height: 100%;
+        background: #070a18;
+      }
+
+      body {
+        overflow: hidden;
+        font-family: Roboto, system-ui, sans-serif;
+      }
+
+      #root {
+        display: flex;
+        height: 100%;
+      }
+
+      /* Korean wraps at word boundaries. react-native-web sets its own overflow-wrap on text. */
+      body * {
+        word-break: keep-all;
+        overflow-wrap: anywhere !important;
+        scrollbar-width: none;
+      }
+
+      input:focus,
+      textarea:focus,
+      [data-vaul-drawer] {
+        outline: none;
+      }
+
+      /* These rules give the sheet its native look. @expo/ui styles vaul inline. */
+      [data-vaul-drawer] {
+        padding: 0 !important;
+        border-radius: 28px 28px 0 0 !important;
+      }
+
+      [data-vaul-overlay] {
+        background-color: rgb(0 0 0 / 60%) !important;
+      }
+
+      [data-vaul-drawer] [data-vaul-handle] {
+        width: 36px;
+        height: 4px;
+        margin-top: 10px;
+        background: rgb(255 255 255 / 20%);
+        opacity: 1;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

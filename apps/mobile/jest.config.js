@@ -1,0 +1,33 @@
+/** Packages that resolve to ES modules or TypeScript under the `react-native` condition. */
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+];
+
+/** @type {import('jest').Config} */
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+  testTimeout: 30_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  moduleNameMapper: {
+    // Jest has no XMLHttpRequest, so tests reach the server through axios's Node build.
+    '^axios$': require.resolve('axios'),
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};

@@ -24,6 +24,10 @@ module.exports = {
   moduleNameMapper: {
     // Jest has no XMLHttpRequest, so tests reach the server through axios's Node build.
     '^axios$': require.resolve('axios'),
+    // Metro compiles these from source. Babel misses worklets in their CommonJS builds.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,

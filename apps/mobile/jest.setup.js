@@ -21,3 +21,28 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The jestSetup file of FlashList 2.0.2 replaces the list with an export that does not exist.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+// The real sheet takes touches and reports its dismissal in native code.
+jest.mock('@expo/ui/community/bottom-sheet', () => {
+  const { useImperativeHandle } = require('react');
+  const { View } = require('react-native');
+
+  function BottomSheet({ ref, onClose, children }) {
+    useImperativeHandle(ref, () => ({ close: onClose }));
+    return (
+      <View testID="bottom-sheet" onAccessibilityEscape={onClose}>
+        {children}
+      </View>
+    );
+  }
+
+  return { BottomSheet };
+});

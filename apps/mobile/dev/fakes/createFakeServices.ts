@@ -8,7 +8,7 @@ import { FakeConnectivity } from './fakeConnectivity';
 import { FakeDeviceLock } from './fakeDeviceLock';
 import { FakeFileSharing } from './fakeFileSharing';
 import { FakeHaptics } from './fakeHaptics';
-import { FakeKeyValueStorage } from './fakeKeyValueStorage';
+import { FakeKeyValueStorage, FakeSecureStorage } from './fakeKeyValueStorage';
 import { FakeLinkOpener } from './fakeLinkOpener';
 import { FakeLocationService } from './fakeLocationService';
 import { FakeNotificationService } from './fakeNotificationService';
@@ -49,7 +49,7 @@ export function createFakeServices({ apiUrl, locale }: FakeServicesOptions): Fak
     location: new FakeLocationService(),
     notifications: new FakeNotificationService(),
     photos: new FakePhotoService(),
-    secureStorage: new FakeKeyValueStorage(),
+    secureStorage: new FakeSecureStorage(),
     storage: new FakeKeyValueStorage(),
   };
 }

@@ -28,3 +28,14 @@ export class FakeKeyValueStorage implements KeyValueStorage {
     }
   }
 }
+
+export class FakeSecureStorage extends FakeKeyValueStorage {
+  override async setItem(key: string, value: string): Promise<void> {
+    if (!/^[\w.-]+$/.test(key)) {
+      throw new Error(
+        `Invalid key ${key}: expo-secure-store allows only A-Z, a-z, 0-9, ".", "-" and "_"`,
+      );
+    }
+    await super.setItem(key, value);
+  }
+}

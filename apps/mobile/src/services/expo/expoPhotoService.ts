@@ -29,10 +29,7 @@ function deleteFile(file: File): void {
 }
 
 async function pickPhoto(): Promise<string | null> {
-  const result = await launchImageLibraryAsync({
-    mediaTypes: ['images'],
-    shouldDownloadFromNetwork: true,
-  });
+  const result = await launchImageLibraryAsync({ mediaTypes: ['images'] });
   return result.assets?.[0]?.uri ?? null;
 }
 

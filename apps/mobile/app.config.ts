@@ -1,4 +1,6 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 
 import englishLocale from './locales/en.json';
 import packageJson from './package.json';
@@ -38,9 +40,23 @@ function readOperatorEmail(isRelease: boolean): string {
   return value;
 }
 
-export default function createConfig(): ExpoConfig {
+/** The bundling step would validate these files' values, but the app would ship without them. */
+function assertNoProductionEnvFile(projectRoot: string): void {
+  for (const filename of ['.env.production', '.env.production.local']) {
+    if (existsSync(path.join(projectRoot, filename))) {
+      throw new Error(
+        `Xcode and Gradle do not embed the settings in ${filename}; move them to .env`,
+      );
+    }
+  }
+}
+
+export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // Expo CLI sets NODE_ENV for `expo export` and for the bundling step of a native release build.
   const isRelease = process.env.NODE_ENV === 'production';
+  if (isRelease) {
+    assertNoProductionEnvFile(projectRoot);
+  }
 
   return {
     name: 'Moonline',

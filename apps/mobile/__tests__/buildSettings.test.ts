@@ -1,3 +1,7 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import createConfig from '../app.config';
 
 const RELEASE_ENVIRONMENT = {
@@ -6,12 +10,21 @@ const RELEASE_ENVIRONMENT = {
   MOONLINE_OPERATOR_EMAIL: 'help@example.com',
 };
 
+let projectRoot;
+
 function readSettings(environment) {
   jest.replaceProperty(process, 'env', environment);
-  return createConfig().extra;
+  return createConfig({ projectRoot }).extra;
 }
 
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => {
+  projectRoot = mkdtempSync(path.join(tmpdir(), 'moonline-config-'));
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  rmSync(projectRoot, { recursive: true });
+});
 
 test('embeds the settings of a release build', () => {
   expect(readSettings(RELEASE_ENVIRONMENT)).toEqual({
@@ -43,6 +56,12 @@ test.each([undefined, ' ', 'help'])(
     expect(() => readSettings(environment)).toThrow('MOONLINE_OPERATOR_EMAIL must be');
   },
 );
+
+test('refuses a release build that has a .env.production file', () => {
+  writeFileSync(path.join(projectRoot, '.env.production'), '');
+
+  expect(() => readSettings(RELEASE_ENVIRONMENT)).toThrow('move them to .env');
+});
 
 test('needs no setting for a development build', () => {
   expect(readSettings({ NODE_ENV: 'development' })).toEqual({

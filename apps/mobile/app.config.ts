@@ -1,3 +1,4 @@
+/// <reference types="node" />
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { existsSync } from 'node:fs';
 import path from 'node:path';

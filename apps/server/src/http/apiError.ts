@@ -54,3 +54,15 @@ export class ApiError extends Error {
     this.retryAfterSeconds = options.retryAfterSeconds;
   }
 }
+
+/** The response is the same for a missing resource and for one that the viewer cannot access. */
+export function createNotFoundError(resourceName: string): ApiError {
+  return new ApiError('not_found', `the requested ${resourceName} was not found`);
+}
+
+export function requireFound<Value>(value: Value | undefined, resourceName: string): Value {
+  if (value === undefined) {
+    throw createNotFoundError(resourceName);
+  }
+  return value;
+}

@@ -3,7 +3,7 @@ import { MOON_PHASES, VISIBILITIES } from '@moonline/domain';
 
 import { IdSchema, InputTimeSchema, TimeSchema } from '../http/schemas.ts';
 
-export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 export const MoonPhaseSchema = z.enum(MOON_PHASES).openapi('MoonPhase');
 const VisibilitySchema = z.enum(VISIBILITIES).openapi('Visibility');

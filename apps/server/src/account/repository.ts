@@ -1,0 +1,66 @@
+import { eq, sql } from 'drizzle-orm';
+
+import { type Database, getOnlyRow, prepareStatement } from '../db/database.ts';
+import { travelers } from '../db/schema.ts';
+
+export type Traveler = typeof travelers.$inferSelect;
+
+const selectTraveler = prepareStatement('selectTraveler', (db) =>
+  db
+    .select()
+    .from(travelers)
+    .where(eq(travelers.id, sql.placeholder('travelerId'))),
+);
+
+export async function findTraveler(
+  db: Database,
+  travelerId: string,
+): Promise<Traveler | undefined> {
+  const [traveler] = await selectTraveler(db, { travelerId });
+  return traveler;
+}
+
+const selectTravelerId = prepareStatement('selectTravelerId', (db) =>
+  db
+    .select({ id: travelers.id })
+    .from(travelers)
+    .where(eq(travelers.code, sql.placeholder('code'))),
+);
+
+export async function findTravelerId(db: Database, code: string): Promise<string | undefined> {
+  const [traveler] = await selectTravelerId(db, { code });
+  return traveler?.id;
+}
+
+/** The lock makes a simultaneous replacement of the recovery code wait, then revoke the session. */
+export async function lockTravelerByRecoveryHash(
+  transaction: Database,
+  recoveryHash: string,
+): Promise<Traveler | undefined> {
+  const [traveler] = await transaction
+    .select()
+    .from(travelers)
+    .where(eq(travelers.recoveryHash, recoveryHash))
+    .for('share');
+  return traveler;
+}
+
+export async function insertTraveler(
+  db: Database,
+  values: typeof travelers.$inferInsert,
+): Promise<Traveler> {
+  return getOnlyRow(await db.insert(travelers).values(values).returning());
+}
+
+export async function updateTraveler(
+  db: Database,
+  travelerId: string,
+  changes: Partial<Pick<Traveler, 'nickname' | 'language' | 'recoveryHash' | 'bannedAt'>>,
+): Promise<Traveler | undefined> {
+  const [traveler] = await db
+    .update(travelers)
+    .set(changes)
+    .where(eq(travelers.id, travelerId))
+    .returning();
+  return traveler;
+}

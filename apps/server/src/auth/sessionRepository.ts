@@ -1,0 +1,44 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+
+import { type Database, prepareStatement } from '../db/database.ts';
+import { sessions, travelers } from '../db/schema.ts';
+import type { Viewer } from './viewer.ts';
+
+const selectViewer = prepareStatement('selectViewer', (db) =>
+  db
+    .select({
+      id: travelers.id,
+      code: travelers.code,
+      sessionId: sessions.id,
+      isBanned: sql<boolean>`${travelers.bannedAt} is not null`,
+    })
+    .from(sessions)
+    .innerJoin(travelers, eq(travelers.id, sessions.travelerId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+export async function findViewer(db: Database, tokenHash: string): Promise<Viewer | undefined> {
+  const [viewer] = await selectViewer(db, { tokenHash });
+  return viewer;
+}
+
+export async function insertSession(
+  db: Database,
+  travelerId: string,
+  tokenHash: string,
+): Promise<void> {
+  await db.insert(sessions).values({ travelerId, tokenHash });
+}
+
+export async function hasSession(db: Database, sessionId: string): Promise<boolean> {
+  return (await db.$count(sessions, eq(sessions.id, sessionId))) > 0;
+}
+
+/** Deletes every session of the viewer but the current one, and returns their ids. */
+export async function deleteOtherSessions(db: Database, viewer: Viewer): Promise<string[]> {
+  const rows = await db
+    .delete(sessions)
+    .where(and(eq(sessions.travelerId, viewer.id), ne(sessions.id, viewer.sessionId)))
+    .returning({ id: sessions.id });
+  return rows.map((row) => row.id);
+}

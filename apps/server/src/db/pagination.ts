@@ -1,0 +1,61 @@
+import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { ApiError } from '../http/apiError.ts';
+import { IdSchema, inputYearCheck, type Page, type PageQuery } from '../http/schemas.ts';
+
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+const CursorSchema = z.tuple([z.iso.datetime({ precision: 3 }).check(inputYearCheck), IdSchema]);
+
+type SortDirection = 'ascending' | 'descending';
+
+interface Keyset {
+  /** Selects the rows that follow the cursor. */
+  isAfterCursor: SQL;
+  order: SQL[];
+  /** Returns the values of the placeholders in `isAfterCursor` and `rowLimit`. */
+  getValues(query: PageQuery): { cursorTime: string; cursorId: string; rowLimit: number };
+}
+
+/** One more than the page size: the extra row shows that another page exists. */
+export const rowLimit = sql.placeholder('rowLimit');
+
+function encodeCursor(time: Date, id: string): string {
+  return Buffer.from(`${time.toISOString()},${id}`).toString('base64url');
+}
+
+function decodeCursor(cursor: string): [time: string, id: string] {
+  const result = CursorSchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(','));
+  if (!result.success) {
+    throw new ApiError('invalid_cursor', 'cursor must be the nextCursor of an earlier page');
+  }
+  return result.data;
+}
+
+export function defineKeyset(time: SQLWrapper, id: SQLWrapper, direction: SortDirection): Keyset {
+  const { operator, sortColumn, startTime } =
+    direction === 'ascending'
+      ? { operator: sql`>`, sortColumn: asc, startTime: '-infinity' }
+      : { operator: sql`<`, sortColumn: desc, startTime: 'infinity' };
+  const cursorKey = sql`(${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`;
+  return {
+    isAfterCursor: sql`(${time}, ${id}) ${operator} ${cursorKey}`,
+    order: [sortColumn(time), sortColumn(id)],
+    getValues({ cursor, limit }) {
+      const [cursorTime, cursorId] = cursor ? decodeCursor(cursor) : [startTime, NIL_UUID];
+      return { cursorTime, cursorId, rowLimit: limit + 1 };
+    },
+  };
+}
+
+/** `rows` must have been selected with `rowLimit`, and carry the keyset's time as `sortTime`. */
+export function createPage<Row extends { id: string; sortTime: Date | null }>(
+  rows: Row[],
+  { limit }: PageQuery,
+): Page<Row> {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: lastRow?.sortTime ? encodeCursor(lastRow.sortTime, lastRow.id) : null,
+  };
+}

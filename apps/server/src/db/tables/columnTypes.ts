@@ -1,0 +1,5 @@
+/** Millisecond precision, because cursors pass through a JavaScript Date. */
+export const TIME = { withTimezone: true, precision: 3 } as const;
+
+export const CASCADE = { onDelete: 'cascade' } as const;
+export const SET_NULL = { onDelete: 'set null' } as const;

@@ -1,0 +1,16 @@
+import { bigint, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+
+import { TIME } from './columnTypes.ts';
+
+/** rate-limiter-flexible dictates the names and the order of these columns. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});
+
+export const recoveryFailures = pgTable('recovery_failures', {
+  clientAddress: text().primaryKey(),
+  failureCount: integer().notNull(),
+  expiresAt: timestamp(TIME).notNull(),
+});

@@ -1,0 +1,48 @@
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { ApiError } from '../http/apiError.ts';
+
+export interface PhotoStore {
+  getPath(photoId: string): string;
+  /** Atomic: the photo's path holds the complete file or nothing. */
+  writePhoto(photoId: string, bytes: Uint8Array): Promise<void>;
+  /** Returns undefined if the file does not exist. */
+  readPhoto(photoId: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
+  /** Also removes the remains of an interrupted write. A missing file is not an error. */
+  removePhoto(photoId: string): Promise<void>;
+}
+
+function createUnavailableError(cause: unknown): ApiError {
+  return new ApiError('media_unavailable', 'the photo store is unavailable', { cause });
+}
+
+export async function openPhotoStore(directory: string): Promise<PhotoStore> {
+  await mkdir(directory, { recursive: true });
+  const getPath = (photoId: string): string => join(directory, `${photoId}.jpg`);
+  const getTemporaryPath = (photoId: string): string => join(directory, `${photoId}.tmp`);
+
+  return {
+    getPath,
+    async writePhoto(photoId, bytes) {
+      try {
+        await writeFile(getTemporaryPath(photoId), bytes, { flush: true, mode: 0o640 });
+        await rename(getTemporaryPath(photoId), getPath(photoId));
+      } catch (error) {
+        throw createUnavailableError(error);
+      }
+    },
+    readPhoto(photoId) {
+      return readFile(getPath(photoId)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== 'ENOENT') {
+          throw createUnavailableError(error);
+        }
+        return undefined;
+      });
+    },
+    async removePhoto(photoId) {
+      await rm(getTemporaryPath(photoId), { force: true });
+      await rm(getPath(photoId), { force: true });
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url';
+
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+
+import { runWithConnection } from './db/connection.ts';
+
+// This file stays at the top of src/, so that the relative path also holds in dist/.
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+
+/** Applies pending migrations. Simultaneous callers run one after another. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  await runWithConnection(databaseUrl, async (client) => {
+    // PostgreSQL releases the lock when the connection closes.
+    await client.query(`select pg_advisory_lock(hashtext('moonline_migrations'))`);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+  });
+}

@@ -51,7 +51,13 @@ function restrictMobileLayer([layer, allowedLayers]) {
 }
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{android,ios}/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'apps/mobile/{android,ios}/',
+    'test-results/',
+    '**/generatedApi.ts',
+  ]),
   { files: ['apps/mobile/**'], extends: [expoConfig] },
   typescriptConfigs.strict,
   {

@@ -1,3 +1,5 @@
+import { CONNECTION_ERROR_CODES, getErrorCode } from './errors';
+
 function describeError(error: unknown): string {
   return error instanceof Error ? error.name : typeof error;
 }
@@ -8,3 +10,12 @@ export const logger = {
     console.warn(`${message}: ${describeError(error)}`);
   },
 };
+
+/** Lets `task` finish unawaited, for work whose failure the traveler need not see. */
+export function runInBackground(taskName: string, task: Promise<unknown>): void {
+  task.catch((error: unknown) => {
+    if (!CONNECTION_ERROR_CODES.includes(getErrorCode(error))) {
+      logger.warn(`${taskName} failed`, error);
+    }
+  });
+}

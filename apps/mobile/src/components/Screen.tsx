@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '../theme/colors';
+import { BackgroundGradient } from './artwork/BackgroundGradient';
+
+type Props = Readonly<{
+  /** Set when a tab bar or another bar already keeps clear of the home indicator. */
+  hasBottomBar?: boolean;
+  children: ReactNode;
+}>;
+
+export function Screen({ hasBottomBar = false, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: hasBottomBar ? 0 : insets.bottom },
+      ]}
+    >
+      <BackgroundGradient />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/metrics';
+import { Button } from '../Button';
+import { ErrorMessage } from '../ErrorMessage';
+import { useAction } from '../useAction';
+import { useCloseSheet } from './Sheet';
+import { SheetDismissButton } from './SheetDismissButton';
+import { SheetHeading } from './SheetHeading';
+
+type Props<Result> = Readonly<{
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  dismissLabel?: string;
+  isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
+  /** A rejection is shown in the sheet, which stays open. */
+  onConfirm: () => Promise<Result>;
+  /** Called after the sheet has closed. */
+  onConfirmed?: (result: Result) => void;
+  children?: ReactNode;
+}>;
+
+/** Sheet content that asks before it runs one action. */
+export function Confirmation<Result>({
+  title,
+  message,
+  confirmLabel,
+  dismissLabel,
+  isDestructive = false,
+  isConfirmDisabled = false,
+  onConfirm,
+  onConfirmed,
+  children,
+}: Props<Result>): ReactElement {
+  const closeSheet = useCloseSheet();
+  const confirmation = useAction(async () => {
+    const result = await onConfirm();
+    closeSheet(() => onConfirmed?.(result));
+  });
+  return (
+    <>
+      <SheetHeading title={title} message={message} />
+      {children}
+      {confirmation.errorMessage && (
+        <View style={styles.error}>
+          <ErrorMessage message={confirmation.errorMessage} />
+        </View>
+      )}
+      <View style={styles.buttons}>
+        <Button
+          variant={isDestructive ? 'destructive' : 'primary'}
+          label={confirmLabel}
+          isDisabled={isConfirmDisabled}
+          isBusy={confirmation.isBusy}
+          onPress={confirmation.run}
+        />
+        <SheetDismissButton label={dismissLabel} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { alignItems: 'center' },
+  buttons: { gap: spacing.tiny, paddingTop: spacing.small },
+});

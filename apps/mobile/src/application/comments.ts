@@ -1,0 +1,77 @@
+import { parseText, TEXT_LIMITS } from '@moonline/domain';
+import { useMemo, useRef } from 'react';
+
+import { api } from '../api/api';
+import type { Comment, Log } from '../api/generatedApi';
+import { getValidValue, ignoreNotFound } from '../errors';
+import { insertCachedComment, removeCachedComment, updateCachedLog } from '../store/contentCache';
+import { runMutation } from '../store/store';
+import { commentDraftChanged } from '../store/unsentSlice';
+import type { Runtime } from '../sync/runtime';
+import { useAppSelector, useRuntime } from './runtimeContext';
+import { usePagedItems, type PagedItems } from './usePagedItems';
+
+export type CommentDraft = Readonly<{
+  text: string;
+  setText: (text: string) => void;
+  postComment: () => Promise<void>;
+}>;
+
+export function isCommentable(log: Log): boolean {
+  return log.state === 'observed' && log.visibility !== 'private';
+}
+
+export function useComments(logId: string): PagedItems<Comment> {
+  const list = usePagedItems<Comment>(api.useListCommentPagesInfiniteQuery(logId));
+  // A new comment is appended to the last loaded page, and arrives again with the final page.
+  const items = useMemo(() => {
+    const commentsById = new Map(list.items.map((comment) => [comment.id, comment]));
+    return [...commentsById.values()].sort(
+      (left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt),
+    );
+  }, [list.items]);
+  return { ...list, items };
+}
+
+export function useCommentDraft({ id: logId, commentCount }: Log): CommentDraft {
+  const { services, store } = useRuntime();
+  const typedText = useAppSelector((state) => state.unsent.commentDraftsByLogId[logId] ?? '');
+  // A retry of the same text reuses its id, so a lost response creates no duplicate.
+  const attemptRef = useRef<{ id: string; text: string } | null>(null);
+
+  function setText(text: string): void {
+    store.dispatch(commentDraftChanged({ logId, text }));
+  }
+
+  async function postComment(): Promise<void> {
+    const text = getValidValue(parseText(typedText, TEXT_LIMITS.comment));
+    if (attemptRef.current?.text !== text) {
+      attemptRef.current = { id: services.idGenerator.createUuid(), text };
+    }
+    const comment = await runMutation(store, api.endpoints.createComment, {
+      id: logId,
+      createCommentRequest: attemptRef.current,
+    });
+    attemptRef.current = null;
+    insertCachedComment(store, logId, comment);
+    updateCachedLog(store, { id: logId, commentCount: commentCount + 1 });
+    // Keeps anything that was typed while the request was in flight.
+    setText(store.getState().unsent.commentDraftsByLogId[logId]?.replace(typedText, '') ?? '');
+  }
+
+  return { text: typedText, setText, postComment };
+}
+
+export function evictComment({ store }: Runtime, logId: string, commentId: string): void {
+  removeCachedComment(store, logId, commentId);
+  store.dispatch(api.util.invalidateTags(['Notifications', { type: 'Log', id: logId }]));
+}
+
+export async function deleteComment(
+  runtime: Runtime,
+  logId: string,
+  commentId: string,
+): Promise<void> {
+  await ignoreNotFound(runMutation(runtime.store, api.endpoints.deleteComment, commentId));
+  evictComment(runtime, logId, commentId);
+}

@@ -1,0 +1,72 @@
+import { foldSearchText, getMoonPhase, getPhaseStartTime } from '@moonline/domain';
+import { lightFormat } from 'date-fns/lightFormat';
+import { useEffect, useMemo, useState } from 'react';
+
+import { api, type RecordQuery, type RecordSegment } from '../api/api';
+import type { Log } from '../api/generatedApi';
+import { formatIsoDate } from '../i18n/dates';
+import { usePagedItems, type PagedItems } from './usePagedItems';
+
+export { RECORD_SEGMENTS, type RecordSegment } from '../api/api';
+
+const SEARCH_DEBOUNCE_MS = 200;
+
+function useRecordQuery(query: RecordQuery): PagedItems<Log> {
+  return usePagedItems(api.useListRecordPagesInfiniteQuery(query));
+}
+
+function useDebouncedText(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return text === '' ? text : debouncedText;
+}
+
+export function filterByText<Item extends { text: string }>(
+  items: readonly Item[],
+  typedSearchText: string,
+): readonly Item[] {
+  const searchText = foldSearchText(typedSearchText);
+  return searchText
+    ? items.filter((item) => foldSearchText(item.text).includes(searchText))
+    : items;
+}
+
+/** Lists a segment. A search shows the cached matches until the server's arrive, and offline. */
+export function useRecords(segment: RecordSegment, typedSearchText: string): PagedItems<Log> {
+  const searchText = foldSearchText(typedSearchText);
+  const sentSearchText = useDebouncedText(searchText);
+  const allLogs = useRecordQuery({ segment });
+  const matchingLogs = useRecordQuery(
+    sentSearchText ? { segment, searchText: sentSearchText } : { segment },
+  );
+  const cachedMatches = useMemo(
+    () => filterByText(allLogs.items, searchText),
+    [allLogs.items, searchText],
+  );
+  if (matchingLogs.isLoaded && sentSearchText === searchText) {
+    return matchingLogs;
+  }
+  return { ...matchingLogs, items: cachedMatches, isLoaded: cachedMatches.length > 0 };
+}
+
+/** Maps each `YYYY-MM-DD` of `month` on which the traveler wrote to its number of logs. */
+export function useWrittenDayCounts(month: Date): ReadonlyMap<string, number> {
+  const { currentData } = api.endpoints.getCalendar.useQuery(lightFormat(month, 'yyyy-MM'));
+  return new Map(currentData?.days.map(({ date, logCount }) => [date, logCount]));
+}
+
+export function useLogsOfDay(day: Date): PagedItems<Log> {
+  return useRecordQuery({ segment: 'mine', writtenDate: formatIsoDate(day) });
+}
+
+/** Lists the traveler's logs from the phase of `instant` in earlier lunations. */
+export function useEarlierPhaseLogs(instant: Date): PagedItems<Log> {
+  return useRecordQuery({
+    segment: 'mine',
+    moonPhase: getMoonPhase(instant),
+    writtenBefore: getPhaseStartTime(instant).toISOString(),
+  });
+}

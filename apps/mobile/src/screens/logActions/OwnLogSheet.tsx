@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Log } from '../../api/generatedApi';
+import { deleteLog } from '../../application/logs';
+import { useRuntime } from '../../application/runtimeContext';
+import { Confirmation } from '../../components/sheets/Confirmation';
+import { MenuSheet } from '../../components/sheets/MenuSheet';
+import { showToast } from '../../components/toast';
+import type { StackScreenProps } from '../../navigation/routes';
+import { VisibilityForm } from './VisibilityForm';
+
+export type OwnLogAction = 'visibility' | 'delete';
+
+type Props = Readonly<{
+  log: Log;
+  initialAction?: OwnLogAction;
+  onDeleted?: () => void;
+  onClosed: () => void;
+}>;
+
+export function OwnLogSheet({ log, initialAction, onDeleted, onClosed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const navigation = useNavigation<StackScreenProps<'Tabs'>['navigation']>();
+
+  function handleDeleted(): void {
+    showToast(t('logActions.deleted'));
+    onDeleted?.();
+  }
+
+  return (
+    <MenuSheet
+      initialItemKey={initialAction}
+      onClosed={onClosed}
+      items={[
+        log.isTextEditable && {
+          key: 'edit',
+          icon: 'pencil-outline',
+          label: t('edit.title'),
+          onSelected: () =>
+            navigation.navigate('EditLog', {
+              logId: log.id,
+              text: log.text,
+              visibility: log.visibility,
+            }),
+        },
+        {
+          key: 'visibility',
+          icon: 'eye-outline',
+          label: t('logActions.changeVisibility'),
+          content: <VisibilityForm log={log} />,
+        },
+        {
+          key: 'delete',
+          icon: 'trash-can-outline',
+          label: t('common.delete'),
+          isDestructive: true,
+          content: (
+            <Confirmation
+              isDestructive
+              title={t('logActions.deleteTitle')}
+              message={t('logActions.deleteMessage')}
+              confirmLabel={t('common.delete')}
+              onConfirm={() => deleteLog(runtime, log.id)}
+              onConfirmed={handleDeleted}
+            />
+          ),
+        },
+      ]}
+    />
+  );
+}

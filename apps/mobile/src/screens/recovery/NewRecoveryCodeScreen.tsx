@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  confirmRecoveryCodeReplacement,
+  getReplacementRecoveryCode,
+} from '../../application/recoveryCode';
+import { useRuntime } from '../../application/runtimeContext';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { CenteredLayout } from '../../components/CenteredLayout';
+import { ErrorMessage } from '../../components/ErrorMessage';
+import { SkeletonCards } from '../../components/lists/SkeletonCards';
+import { useActionOnMount, useToastAction } from '../../components/useAction';
+import type { StackScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/metrics';
+import { RecoveryCodeCard } from './RecoveryCodeCard';
+
+export function NewRecoveryCodeScreen({
+  navigation,
+}: StackScreenProps<'NewRecoveryCode'>): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [recoveryCode, setRecoveryCode] = useState<string | null>(null);
+  const request = useActionOnMount(async () =>
+    setRecoveryCode(await getReplacementRecoveryCode(runtime)),
+  );
+  const confirmation = useToastAction(async () => {
+    await confirmRecoveryCodeReplacement(runtime);
+    navigation.goBack();
+  });
+  const actions = request.errorMessage ? (
+    <>
+      <Button label={t('common.retry')} onPress={request.run} />
+      <Button variant="plain" label={t('common.notNow')} onPress={navigation.goBack} />
+    </>
+  ) : (
+    <Button
+      label={t('recoveryCode.confirmSaved')}
+      isBusy={!recoveryCode || confirmation.isBusy}
+      onPress={confirmation.run}
+    />
+  );
+  return (
+    <CenteredLayout actions={actions}>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="display" isCentered>
+          {t('recoveryCode.newTitle')}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {recoveryCode ? t('recoveryCode.newMessage') : t('recoveryCode.missingMessage')}
+        </AppText>
+        {request.errorMessage && <ErrorMessage message={request.errorMessage} />}
+      </View>
+      {request.isBusy && <SkeletonCards count={1} />}
+      {recoveryCode && <RecoveryCodeCard recoveryCode={recoveryCode} />}
+    </CenteredLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.medium, paddingBottom: spacing.extraLarge },
+});

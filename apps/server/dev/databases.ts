@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { getTableName, is, Table } from 'drizzle-orm';
-import { escapeIdentifier, type QueryResult } from 'pg';
+import { type Client, escapeIdentifier, type Pool, type QueryResult } from 'pg';
 
 import { runWithConnection } from '../src/db/connection.ts';
 import * as schema from '../src/db/schema.ts';
@@ -56,9 +56,9 @@ export async function createTemporaryStorage(): Promise<TemporaryStorage> {
 }
 
 /** On the small tables of a test, DELETE is much faster than TRUNCATE. */
-export async function deleteAllRows(databaseUrl: string): Promise<void> {
+export async function deleteAllRows(client: Client | Pool): Promise<void> {
   // Deleting the travelers first removes every row that a foreign key would protect.
   const tables = [schema.travelers, ...Object.values(schema).filter((item) => is(item, Table))];
   const script = tables.map((table) => `delete from ${getTableName(table)};`).join('\n');
-  await runWithConnection(databaseUrl, (client) => client.query(script));
+  await client.query(script);
 }

@@ -1,6 +1,7 @@
 import type { MiddlewareHandler } from 'hono';
 
 import type { Config } from '../src/config.ts';
+import { runWithConnection } from '../src/db/connection.ts';
 import { deleteAllRows } from './databases.ts';
 import { seedDatabase } from './seed/seedDatabase.ts';
 
@@ -10,7 +11,7 @@ import { seedDatabase } from './seed/seedDatabase.ts';
  */
 export function createTestRoutes(config: Config): MiddlewareHandler {
   const actions: Record<string, () => Promise<unknown>> = {
-    'POST /test/reset': () => deleteAllRows(config.DATABASE_URL),
+    'POST /test/reset': () => runWithConnection(config.DATABASE_URL, deleteAllRows),
     'POST /test/seed': () => seedDatabase(config),
   };
   const pendingRequests = new Set<Promise<void>>();

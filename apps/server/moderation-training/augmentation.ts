@@ -13,7 +13,9 @@ const IDENTITY_NOUNS = { en: 'women', ko: '외국인' };
 /** Expands every `{a|b}` in `template` to all of its combinations. */
 function expandTemplate(template: string): string[] {
   const choice = /\{[^}]*\}/.exec(template)?.[0];
-  if (choice === undefined) return [template];
+  if (choice === undefined) {
+    return [template];
+  }
   return choice
     .slice(1, -1)
     .split('|')

@@ -34,14 +34,22 @@ export function isHeldOut(source: string): boolean {
 /** Splits each source 70/15/15. A held-out source belongs entirely to the test partition. */
 export function getPartition({ text, source }: Example): Partition {
   const percentile = Number.parseInt(hashText(text).slice(-8), 16) % 100;
-  if (isHeldOut(source) || percentile >= 85) return 'test';
+  if (isHeldOut(source) || percentile >= 85) {
+    return 'test';
+  }
   return percentile >= 70 ? 'validation' : 'training';
 }
 
 export function getCategory({ label, source }: Example): Category {
-  if (label === 'reject') return source.endsWith('-threat') ? 'threat' : 'abuse';
-  if (source.endsWith('-identity')) return 'identity';
-  if (source.endsWith('-place')) return 'place';
+  if (label === 'reject') {
+    return source.endsWith('-threat') ? 'threat' : 'abuse';
+  }
+  if (source.endsWith('-identity')) {
+    return 'identity';
+  }
+  if (source.endsWith('-place')) {
+    return 'place';
+  }
   return DIARY_SOURCE.test(source) ? 'diary' : 'other';
 }
 

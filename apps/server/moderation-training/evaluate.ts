@@ -50,8 +50,12 @@ function getPercentage(results: Result[], key: 'isRefused' | 'isRefusedByObsceni
 }
 
 function formatVerdict(percentage: number, { min, max }: Target): string {
-  if (min !== undefined) return `>= ${min}% ${percentage >= min ? 'met' : 'MISSED'}`;
-  if (max !== undefined) return `<= ${max}% ${percentage <= max ? 'met' : 'MISSED'}`;
+  if (min !== undefined) {
+    return `>= ${min}% ${percentage >= min ? 'met' : 'MISSED'}`;
+  }
+  if (max !== undefined) {
+    return `<= ${max}% ${percentage <= max ? 'met' : 'MISSED'}`;
+  }
   return '';
 }
 
@@ -72,7 +76,9 @@ function printResults(name: string, results: Result[], target: Target): void {
 
 function printCategory(allResults: Result[], target: Target): void {
   const results = allResults.filter((result) => getCategory(result) === target.category);
-  if (results.length === 0) return printRow(target.category, '0');
+  if (results.length === 0) {
+    return printRow(target.category, '0');
+  }
   printResults(target.category, results, target);
   for (const source of new Set(results.map((result) => result.source))) {
     const sourceResults = results.filter((result) => result.source === source);
@@ -86,7 +92,9 @@ for (const language of LANGUAGES) {
     readExamples(dataDirectory, language).filter((example) => getPartition(example) === 'test'),
   );
   printRow(language, 'lines', 'refused', 'obscenity', 'target');
-  for (const target of getTargets(language)) printCategory(results, target);
+  for (const target of getTargets(language)) {
+    printCategory(results, target);
+  }
   const totalMs = results.reduce((sum, { durationMs }) => sum + durationMs, 0);
   process.stdout.write(`${(totalMs / results.length).toFixed(3)} ms a line (target < 1 ms)\n\n`);
 }

@@ -12,7 +12,9 @@ const COUNT_SMOOTHING = 4;
 function countFeatures(samples: Sample[]): { counts: Float64Array; total: number } {
   const counts = new Float64Array(FEATURE_COUNT);
   for (const { features } of samples) {
-    for (const feature of features) counts[feature] = (counts[feature] ?? 0) + 1;
+    for (const feature of features) {
+      counts[feature] = (counts[feature] ?? 0) + 1;
+    }
   }
   return { counts, total: counts.reduce((sum, count) => sum + count) };
 }

@@ -32,10 +32,16 @@ function collectExamples(groups: LineGroup[], language: Language): Example[] {
   return groups.flatMap(({ source, label, texts }) => {
     const examples: Example[] = [];
     for (const text of texts.map(cleanText)) {
-      if (text.length > MAX_TEXT_LENGTH) continue;
-      if (ASSUMED_LABEL_SOURCE.test(source) && STRONG_PROFANITY.test(text)) continue;
+      if (text.length > MAX_TEXT_LENGTH) {
+        continue;
+      }
+      if (ASSUMED_LABEL_SOURCE.test(source) && STRONG_PROFANITY.test(text)) {
+        continue;
+      }
       const hash = hashText(text);
-      if (!seenHashes.has(hash)) examples.push({ text, label, language, source });
+      if (!seenHashes.has(hash)) {
+        examples.push({ text, label, language, source });
+      }
       seenHashes.add(hash);
     }
     return sampleByHash(examples, MAX_GROUP_SIZE);

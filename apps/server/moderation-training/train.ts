@@ -26,10 +26,16 @@ const LICENSE_NOTICE = 'CC BY-SA 4.0. The training data is credited in docs/mode
 
 function getSampleWeight(example: Example, foldedText: string): number {
   const { abuse, identity, diary } = SAMPLE_WEIGHTS[example.language];
-  if (example.label === 'reject') return abuse;
+  if (example.label === 'reject') {
+    return abuse;
+  }
   // DynaHate's acceptable lines were written to resemble hate, so they are not neutral mentions.
-  if (example.source === 'dynahate') return 1;
-  if (hasIdentityTerm(foldedText, example.language)) return identity;
+  if (example.source === 'dynahate') {
+    return 1;
+  }
+  if (hasIdentityTerm(foldedText, example.language)) {
+    return identity;
+  }
   return example.source === 'generated' || getCategory(example) === 'diary' ? diary : 1;
 }
 
@@ -38,7 +44,9 @@ function createSamples(examples: Example[]): Sample[] {
     const foldedText = preprocessText(example.text);
     const isAbusive = example.label === 'reject';
     // The sources' policies differ from this one: "not hate" can still be strong profanity.
-    if (!isAbusive && matchesAbuseRule(foldedText)) return [];
+    if (!isAbusive && matchesAbuseRule(foldedText)) {
+      return [];
+    }
     const features = extractFeatures(foldedText, example.language);
     return [{ features, isAbusive, weight: getSampleWeight(example, foldedText) }];
   });

@@ -29,7 +29,9 @@ const dataset = new DataSet<{ originalWord: EnglishProfaneWord }>()
   .addAll(englishDataset)
   .removePhrasesIf(({ metadata }) => !REFUSED_PRESET_WORDS.has(metadata?.originalWord ?? ''))
   .addPhrase((phrase) => {
-    for (const pattern of ADDITIONAL_PATTERNS) phrase.addPattern(parseRawPattern(pattern));
+    for (const pattern of ADDITIONAL_PATTERNS) {
+      phrase.addPattern(parseRawPattern(pattern));
+    }
     return phrase;
   });
 

@@ -44,7 +44,9 @@ function getFeatureIndex(hash: number): number {
 
 function hashWord(word: string, seed: number): number {
   let hash = extendHash(seed, 0);
-  for (let index = 0; index < word.length; index++) hash = extendHash(hash, word.charCodeAt(index));
+  for (let index = 0; index < word.length; index++) {
+    hash = extendHash(hash, word.charCodeAt(index));
+  }
   return hash;
 }
 
@@ -54,7 +56,9 @@ function hashWord(word: string, seed: number): number {
  */
 export function extractFeatures(foldedText: string, language: Language): number[] {
   const { identityTerm, ignoredTerm, word, letter, ngramLengths } = SETTINGS[language];
-  if (!letter.test(foldedText)) return [];
+  if (!letter.test(foldedText)) {
+    return [];
+  }
   const words = foldedText.replace(identityTerm, '§').replace(ignoredTerm, '').match(word) ?? [];
   const features = new Set<number>();
 
@@ -72,7 +76,9 @@ export function extractFeatures(foldedText: string, language: Language): number[
     let hash = FNV_OFFSET_BASIS;
     for (let length = 1; length <= maxLength; length++) {
       hash = extendHash(hash, characters.charCodeAt(start + length - 1));
-      if (length >= ngramLengths.min) features.add(getFeatureIndex(hash));
+      if (length >= ngramLengths.min) {
+        features.add(getFeatureIndex(hash));
+      }
     }
   }
   return [...features];
@@ -86,6 +92,8 @@ export function getFeatureValue(features: number[]): number {
 /** Returns the dot product of `weights` and the feature vector. */
 export function scoreFeatures(features: number[], weights: ArrayLike<number>): number {
   let sum = 0;
-  for (const feature of features) sum += weights[feature] ?? 0;
+  for (const feature of features) {
+    sum += weights[feature] ?? 0;
+  }
   return sum * getFeatureValue(features);
 }

@@ -16,7 +16,9 @@ export function scoreText(
   weights: ArrayLike<number>,
 ): number {
   const features = extractFeatures(foldedText, language);
-  if (features.length === 0) return 0;
+  if (features.length === 0) {
+    return 0;
+  }
   const isAboutWriter = FIRST_PERSON.test(foldedText) && !OTHER_PERSON.test(foldedText);
   return scoreFeatures(features, weights) - (isAboutWriter ? FIRST_PERSON_DISCOUNT : 0);
 }

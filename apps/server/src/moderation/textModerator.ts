@@ -10,7 +10,9 @@ export interface TextModerator {
 
 function isRefused(text: string): boolean {
   const foldedText = preprocessText(text);
-  if (hasContactDetails(text) || matchesAbuseRule(foldedText)) return true;
+  if (hasContactDetails(text) || matchesAbuseRule(foldedText)) {
+    return true;
+  }
   // The n-grams of an unfamiliar place name can resemble abuse by chance.
   return !isPlaceName(text) && isClassifiedAsAbuse(foldedText);
 }

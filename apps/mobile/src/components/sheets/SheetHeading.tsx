@@ -11,7 +11,7 @@ export function SheetHeading({ title, message }: Props): ReactElement {
   useAnnouncement(title);
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="displaySmall" isCentered>
+      <AppText role="heading" variant="displaySmall" isCentered style={styles.title}>
         {title}
       </AppText>
       {message !== undefined && (
@@ -24,5 +24,6 @@ export function SheetHeading({ title, message }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  title: { maxWidth: 264, alignSelf: 'center' },
   heading: { gap: spacing.small, paddingHorizontal: spacing.small, paddingTop: spacing.tiny },
 });

@@ -1,3 +1,6 @@
+import type { Day } from 'date-fns';
+
+import type { DeviceLocale } from '../../src/services/deviceLocale';
 import { expoClipboard } from '../../src/services/expo/expoClipboard';
 import { readDeviceLocale } from '../../src/services/expo/expoDeviceLocale';
 import type { LinkOpener } from '../../src/services/linkOpener';
@@ -7,6 +10,8 @@ import { FakeFileSharing, type SharedFile } from '../fakes/fakeFileSharing';
 import { browserPhotoService } from './browserPhotoService';
 import { createBrowserStorage } from './browserStorage';
 import { createStoredPermission, getSetting, setSetting } from './previewSettings';
+
+const KOREAN_ADDRESS = { city: '서울', province: '서울', country: '대한민국' };
 
 const browserLinkOpener: LinkOpener = {
   async openUrl(url) {
@@ -23,6 +28,12 @@ function resolveApiUrl(): string {
     setSetting('apiUrl', new URL(requestedApiUrl).origin);
   }
   return getSetting('apiUrl');
+}
+
+function readBrowserLocale(): DeviceLocale {
+  // expo-localization reads `weekInfo`, which Chromium has removed. Intl numbers Sunday as 7.
+  const { firstDay } = new Intl.Locale(navigator.language).getWeekInfo?.() ?? { firstDay: 7 };
+  return { ...readDeviceLocale(), firstWeekday: (firstDay % 7) as Day };
 }
 
 function saveFile({ filename, bytes, mimeType }: SharedFile): void {
@@ -43,7 +54,11 @@ function forwardPageEvents({ connectivity, lifecycle }: FakeServices): void {
 
 /** Builds the fakes, with browser implementations for what a person operates or must persist. */
 export function createBrowserServices(): Services {
-  const fakeServices = createFakeServices({ apiUrl: resolveApiUrl(), locale: readDeviceLocale() });
+  const fakeServices = createFakeServices({ apiUrl: resolveApiUrl(), locale: readBrowserLocale() });
+  if (fakeServices.locale.language === 'ko') {
+    // A phone's geocoder answers in the device language.
+    fakeServices.location.address = KOREAN_ADDRESS;
+  }
   fakeServices.location.permission = createStoredPermission('location');
   fakeServices.notifications.permission = createStoredPermission('notification');
   forwardPageEvents(fakeServices);

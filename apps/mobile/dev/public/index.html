@@ -53,6 +53,14 @@
         background: rgb(255 255 255 / 20%);
         opacity: 1;
       }
+
+      @media (prefers-reduced-motion) {
+        [data-vaul-drawer],
+        [data-vaul-overlay] {
+          animation-duration: 1ms !important;
+          transition-duration: 1ms !important;
+        }
+      }
     </style>
   </head>
   <body>

@@ -95,8 +95,8 @@ describe('deleteAccount', () => {
     await traveler.saveLog(log.id);
     await traveler.addFriend(author);
     await traveler.createLog({ photoUrl: await traveler.uploadPhoto() });
-    await traveler.createBlock({ logId: (await api.createObservedLog()).log.id });
-    await api.queryRows('delete from notifications where log_id <> $1', [log.id]);
+    const strangerLog = await (await api.createTraveler()).createLog();
+    await traveler.createBlock({ logId: strangerLog.id });
 
     await traveler.deleteAccount();
 

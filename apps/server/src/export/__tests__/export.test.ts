@@ -44,7 +44,13 @@ test('exports every documented field of a log', async () => {
   const { id, text, writtenAt, moonAge, region, musicUrl, observedAt } = log;
   expect(json.logs).toEqual([
     {
-      ...{ id, text, writtenAt, moonAge, region, musicUrl, observedAt },
+      id,
+      text,
+      writtenAt,
+      moonAge,
+      region,
+      musicUrl,
+      observedAt,
       visibility: 'public',
       state: 'observed',
       utcOffsetMinutes: 540,

@@ -56,9 +56,17 @@ describe('listFeedLogs', () => {
       const [viewer, stranger, requester, addressee] = await api.createTravelers(4);
       await requester.addFriend(viewer);
       await viewer.addFriend(addressee);
-      const authors = [...'11110200000121200002'].map(
-        (digit) => [stranger, requester, addressee][Number(digit)],
-      );
+      // Runs of each kind give pages with a full, a partial and an empty public part.
+      const authors = [
+        ...Array(4).fill(requester),
+        stranger,
+        addressee,
+        ...Array(5).fill(stranger),
+        requester,
+        addressee,
+        ...Array(4).fill(stranger),
+        addressee,
+      ];
       const logs = await runSequentially(authors.length, (index) =>
         authors[index].createLog({
           visibility: authors[index] === stranger ? 'public' : 'friends',

@@ -25,8 +25,8 @@ test('emits each notification as the list returns it', async () => {
 });
 
 test.each([
-  ['has a session', 'false'],
-  ['has no session', 'true'],
+  ['has a session', false],
+  ['has no session', true],
 ])('emits nothing to other travelers when the recipient %s', async (_name, isSignedOut) => {
   const [requester, addressee, other] = await api.createTravelers(3);
   const { notifications } = await connectSocket(api.baseUrl, other.token);

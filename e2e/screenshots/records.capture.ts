@@ -5,8 +5,6 @@ test('records, calendar and the write queue', async ({ startCapture, demoTravele
   const firstCard = app.getButton(content.demo.ownVeiledLine);
   await app.openTab('records');
   await screenshots.captureState('records-mine', firstCard);
-  await app.swipeCardLeft(content.demo.ownVeiledLine);
-  await screenshots.captureState('records-swipe-actions', page.getByText(t('common.delete')));
 
   for (const segment of ['saved', 'observed'] as const) {
     await app.getTab(t(`records.segments.${segment}`)).click();
@@ -74,4 +72,13 @@ test('records paging', async ({ startCapture, demoTraveler, content }) => {
   await device.suspendRequests(nextPageGlob);
   await app.getButton(t('common.retry')).last().click();
   await screenshots.captureState('records-loading-more', page.getByRole('progressbar'));
+});
+
+test('records swipe', async ({ startCapture, traveler, content }) => {
+  await traveler.createLog(content.secondLine, { region: content.region, visibility: 'private' });
+  await traveler.createLog(content.line, { region: content.region });
+  const { app, screenshots, t, page } = await startCapture(traveler);
+  await app.openTab('records');
+  await app.swipeCardLeft(content.line);
+  await screenshots.captureState('records-swipe-actions', page.getByText(t('common.delete')));
 });

@@ -57,6 +57,8 @@ export class Device {
   async disconnectNetwork(): Promise<void> {
     // A phone has the app installed, so the preview's own files stay available.
     await this.page.route('/**', async (route) => route.fulfill({ response: await route.fetch() }));
+    // A fulfilled document has no address, so Chromium no longer knows that it is on loopback.
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.context().setOffline(true);
   }
 

@@ -21,6 +21,8 @@
       #root {
         display: flex;
         height: 100%;
+        /* A hidden toast waits below the screen, and would let the whole page scroll. */
+        overflow: clip;
       }
 
       /* Korean wraps at word boundaries. react-native-web sets its own overflow-wrap on text. */
@@ -38,8 +40,13 @@
 
       /* These rules give the sheet its native look. @expo/ui styles vaul inline. */
       [data-vaul-drawer] {
-        padding: 0 !important;
+        padding: 0 0 env(safe-area-inset-bottom) !important;
         border-radius: 28px 28px 0 0 !important;
+      }
+
+      /* A scroll view's transform would confine the sheet's backdrop to that view. */
+      div:has([data-vaul-overlay]) {
+        transform: none !important;
       }
 
       [data-vaul-overlay] {

@@ -16,10 +16,10 @@ import { getCategory, getPartition, readExamples, sampleByHash, type Example } f
 import { fitWeights, type Sample } from './logisticRegression.ts';
 
 // The share of diary-like validation lines that the classifier may refuse.
-const FALSE_REFUSAL_RATES = { en: 0.0025, ko: 0.004 };
+const FALSE_REFUSAL_RATES = { en: 0.004, ko: 0.004 };
 // Identity terms occur mostly in the abusive lines of the data, and Korean abuse is scarce in it.
 const SAMPLE_WEIGHTS = {
-  en: { abuse: 1, identity: 7, diary: 2 },
+  en: { abuse: 1, identity: 5, diary: 2 },
   ko: { abuse: 2, identity: 3, diary: 2 },
 };
 const LICENSE_NOTICE = 'CC BY-SA 4.0. The training data is credited in docs/moderation.md.';

@@ -75,7 +75,10 @@ function readPlaces(root: string): LineGroup[] {
 }
 
 function readHeldOutSources(root: string): LineGroup[] {
-  const hateCheck = readTable(`${root}/hatecheck-data/test_suite_cases.csv`);
+  // The odd-numbered templates were read while the rules were written, so they are not reported.
+  const hateCheck = readTable(`${root}/hatecheck-data/test_suite_cases.csv`).filter(
+    (row) => Number(row.templ_id) % 2 === 0,
+  );
   const ethos = readTable(
     `${root}/Ethos-Hate-Speech-Dataset/ethos/ethos_data/Ethos_Dataset_Binary.csv`,
     { delimiter: ';' },

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
+import { hashText } from '../dataset.ts';
 import {
   TSV,
   groupByEmotion,
@@ -88,7 +89,10 @@ function readThreats(root: string): LineGroup[] {
 
 function readHeldOutSources(root: string): LineGroup[] {
   const unsmile = readTable(`${root}/korean_unsmile_dataset/unsmile_valid_v1.0.tsv`, TSV);
-  const hateScore = readTable(`${root}/hatescore-korean-hate-speech/HateScore.csv`);
+  // HateScore is split by its templates' last word. The other half was used for development.
+  const hateScore = readTable(`${root}/hatescore-korean-hate-speech/HateScore.csv`).filter(
+    ({ comment = '' }) => hashText(comment.trim().split(' ').at(-1) ?? '') < '8',
+  );
   return [
     ...groupLines('unsmile', unsmile, '문장', {
       reject: (row) => row.clean === '0',
@@ -102,7 +106,11 @@ function readHeldOutSources(root: string): LineGroup[] {
       reject: (row) => row.class === 'Spoiled',
       accept: (row) => row.class === 'Default',
     }),
+    // Statements about a person start with a topic. The other templates quote a slur.
     ...groupLines('hatescore-identity', hateScore, 'comment', {
+      accept: (row) => row.source === '규칙 기반 생성' && /^\S+[는은] /.test(row.comment ?? ''),
+    }),
+    ...groupLines('hatescore', hateScore, 'comment', {
       accept: (row) => row.source === '규칙 기반 생성',
     }),
   ];

@@ -16,6 +16,8 @@ const PRICE = /[$€£₩]\d+|(?<!\d)\d+ ?(?:원(?![하해])|won\b)/;
 const COUNTING = /(?<!\d )1 2 3 4 5 6/;
 const OTHER_NUMBER = new RegExp(joinAlternatives(DATE.source, PRICE.source, COUNTING.source), 'g');
 
+const LETTER_AS_ZERO = /(?<![a-z])o(?=\d)|(?<=\d)o(?![a-z])/g;
+const UNUSUAL_SEPARATOR = /(?<=\d{3})[/_*](?=\d{3})/g;
 const ENGLISH_DIGITS = 'zero one two three four five six seven eight nine'.split(' ');
 const DIGIT_WORDS = [...ENGLISH_DIGITS, ...'공일이삼사오육칠팔구'];
 const DIGIT_WORD = new RegExp(joinAlternatives(...DIGIT_WORDS), 'g');
@@ -23,7 +25,7 @@ const SPELLED_DIGITS = new RegExp(`(?:${DIGIT_WORD.source}[ -]?){3,}`, 'g');
 
 // Many English words are top-level domains, so "tired.so" and "home.today" are not links.
 const EXPLICIT_LINK =
-  /^(?:https?:|www\.)|\/.|\.(?:com|net|org|info|biz|io|co|kr|uk|jp|cn|ru|gg|ly|tv|xyz|app|dev|site|shop|online)\/?$/;
+  /^(?:https?:|www\.)|\/.|\.(?:com|net|org|info|biz|io|co|kr|uk|jp|cn|ru|gg|ly|tv|xyz|app|dev|site|shop|top)\/?$/;
 const SPELLED_DOT = / ?[([](?:dot|\.)[)\]] ?|(?: dot | \. ?| ?[닷점] ?)(?=(?:com|net|org)\b)/g;
 const SPELLED_AT = / ?(?:[([]at[)\]]|골뱅이) ?/g;
 
@@ -38,7 +40,8 @@ const MESSENGER_ID = new RegExp(
     `${MESSENGER}(?:[ :=-]|\\b(?:id|is|me|at|name|handle)\\b|아이디|계정|추가|친추|주세요|[은는로])*(?:@[a-z]|${HANDLE})`,
     `${MESSENGER} ?(?:id|handle|username|아이디)(?: is|[은는]| ?:)? ?[a-z][\\w.]{3,}(?![a-z]| [a-z])`,
     `${MESSENGER} ?[:=] ?[a-z][\\w.]{3,}(?<!ing|ed)$`,
-    `\\b(?:add|dm|follow|message|text|contact) me (?:on|at|via) (?:${MESSENGER}|@[a-z])`,
+    '(?:카톡|텔레(?:그램)?) [a-z]{6,}$',
+    `\\b(?:(?:add|dm|follow|message|text|contact) me|hit me up|hmu) (?:on|at|via) (?:${MESSENGER}|@[a-z])`,
     `(?<!\\w)@${HANDLE}|\\b(?:dm|follow|add)(?: me)? @[a-z]|(?:@\\w+|\\b${HANDLE}) on ${MESSENGER}`,
     '(?:오픈 ?(?:채팅|카톡|톡)|옾챗|옵챗)방?(?:으로|에)? ?(?:오세요|들어오세요|문의|검색|연락 ?[주줘])',
   ),
@@ -51,7 +54,9 @@ function convertDigitWords(words: string): string {
 function hasPhoneNumber(text: string): boolean {
   const candidates = text
     .replace(SPELLED_DIGITS, convertDigitWords)
-    .replace(OTHER_NUMBER, '_')
+    .replace(OTHER_NUMBER, '#')
+    .replace(LETTER_AS_ZERO, '0')
+    .replace(UNUSUAL_SEPARATOR, '-')
     .match(PHONE_CANDIDATE);
   return (candidates ?? []).some((candidate) => {
     const countries: CountryCode[] = /^\(?0/.test(candidate) ? TRUNK_PREFIX_COUNTRIES : ['US'];

@@ -16,7 +16,7 @@ const REFUSED_PRESET_WORDS = new Set(
 // Obscenity syntax: | is a word boundary and [x] is optional. Input has repeated letters collapsed
 // to one, except b, e, g, l, o and s, so "trany" matches the word with two n.
 const ADDITIONAL_PATTERNS = `
-  fuck f*ck f*k fu*k fuc* fvck fxck phuck |fck |fcuk |fuk[s]| |fukin[g]| |fuker |fuked| |fkin[g]|
+  fuck f*ck f*k fu*k fuc* fvck fxck phuck |phuk| shithead |fck |fcuk |fuk[s]| |fukin[g]| |fuker |fuked| |fkin[g]|
   |fkn| |fuq| |stfu| |gtfo| bitch b*tch bi*ch |b*ch| biatch |btch |ashole asshole arsehole dickhead
   cocksuck |twat[s]| |wanker[s]| |cuck[s]| |jiz| |c*nt |wh*re[s]| |sl*t[s]| |fag[s]| |fag[g]ot[s]|
   |f*g[g]ot nigger nigga |nig[s]| |niglet |n*gger |n*gga |retard[s]| |retarded| libtard |trany| |tranies| |shemale |kike[s]|

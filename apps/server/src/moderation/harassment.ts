@@ -1,4 +1,5 @@
 import {
+  ASSERTED,
   CLAUSE_END,
   CLAUSE_START,
   HANGUL_WORD_END,
@@ -9,9 +10,6 @@ import {
 } from './patterns.ts';
 import { ENGLISH_GROUP, KOREAN_ADDRESSEE, KOREAN_IDENTITY } from './targetTerms.ts';
 
-// Excludes consolation and counter-speech: "don't think you are worthless".
-const ASSERTED =
-  '(?<!\\b(?:not|dont|doesnt|never|nobody|if|feel|says?|said|saying|tells?|told)\\b[^.,!?]{0,25})';
 const INTENSIFIERS =
   '(?: (?:so|such|an?|the|all|just|really|truly|very|most|total|complete|absolute|little|big|fat|nothing but))*';
 const INSULT_NOUN = joinAlternatives(
@@ -32,6 +30,7 @@ const ENGLISH_HARASSMENT = compileEnglishPatterns([
   `(?=go )${ASSERTED}go back to (?:your (?:own )?country|where you came from)`,
   `i (?:[a-z]+ly |just )?(?:hate|despise|detest|loathe) (?:all )?${ENGLISH_GROUP}(?! who| that)`,
   `${ENGLISH_GROUP}${ASSERTED} are${INTENSIFIERS} (?:${INSULT}|${DEHUMANIZATION})`,
+  `${ENGLISH_GROUP}${ASSERTED} (?:belong in (?:the kitchen|a zoo|cages)|control (?:the (?:world|media|banks)|everything))`,
   'heil hitler|sieg heil|hitler was right',
 ]);
 
@@ -39,9 +38,10 @@ const ENGLISH_SOLICITATION = compileEnglishPatterns([
   '(?<!to )(?:send|trade|swap|selling|dm)(?: me)?(?: for| your| some| my)? (?:nudes?|(?:naked|dick|sexy) (?:pics?|photos?))',
   '(?:show|send)(?: me| us)?(?: a)?(?: pics? of)? your (?:tits|boobs|ass|dick|cock|naked body)',
   '(?:suck|lick|ride|touch) (?:on )?(?:my|your|a) (?:big |hard )?(?:dick|cock|balls|tits|penis)',
-  `(?:${CLAUSE_START}|(?:you|anyone|who) )(?:wants? to|up for|down for|down to) (?:have )?(?:sex|sext|sexting|a hookup)`,
+  `(?:${CLAUSE_START}(?:who )?|you |anyone )(?:wants? to|up for|down for|down to) (?:have )?(?:sex|sext|sexting|a hookup|hook up(?! the| a| my))`,
   `(?:lets|can we|${CLAUSE_START}come) have sex|(?:want to|will) have sex with you|sit on my face|sex ?chat|dtf`,
   'looking for (?:a )?(?:sex|hookups?|sugar (?:daddy|baby)|one night stand)|(?:any|anyone|are you) horny',
+  '(?:pics?|photos?) of you naked|(?:want to|let me) (?:lick you|see you naked)',
   '(?:to|out|on|join) my onlyfans|horny (?:girls?|guys?|singles|women)',
 ]);
 
@@ -55,13 +55,18 @@ const KOREAN_HARASSMENT = compileKoreanPatterns([
 ]);
 
 const KOREAN_SOLICITATION = compileKoreanPatterns([
-  '(?:섹스|ㅅㅅ|섹|원나잇|야한 (?:얘기|대화|톡)) (?:하자|할래|할 (?:사람|분|여자|남자)|하실|구함|구해)',
+  '(?:섹스|ㅅㅅ|섹|원나잇|야한 (?:얘기|대화|톡)) (?:하자|할래|(?:할|하고 싶은) (?:사람|분|여자|남자)|하실|구함|구해)',
   `섹파|폰섹|몸캠 (?:하|할)|조건 만남 (?:구|하실|할|가능|해요)|${HANGUL_WORD_START}떡 (?:칠래|치자)`,
-  '(?:가슴|알몸|누드|벗은|속옷|야한|몸) (?:사진 )?(?:좀 )?(?:보여|보내) (?:줘|줄래|주세요|봐)',
+  '(?:가슴|알몸|누드|벗은|속옷(?! 교환)|야한|몸(?= 사진)) (?:사진 )?(?:좀 )?(?:(?:보여|보내) (?:줘(?!야)|줄래|주세요|봐)|교환)|나랑 (?:잘래|하룻밤)',
   `${HANGUL_WORD_START}(?:보지|자지)[를]? (?:빨|핥|벌려|보여 줘)(?!리)`,
 ]);
 
-const PATTERNS = [ENGLISH_HARASSMENT, ENGLISH_SOLICITATION, KOREAN_HARASSMENT, KOREAN_SOLICITATION];
+const PATTERNS = [
+  ...ENGLISH_HARASSMENT,
+  ...ENGLISH_SOLICITATION,
+  KOREAN_HARASSMENT,
+  KOREAN_SOLICITATION,
+];
 
 /** Matches insults aimed at the reader or at a group, and sexual solicitation. */
 export function hasHarassment(foldedText: string): boolean {

@@ -23,7 +23,7 @@ export function encodeCode(codeIndex: SQL): SQL<string> {
 const candidate = encodeCode(sql`code_index`);
 const reservation = sql`select true from ${reservedCodes} where ${reservedCodes.code} = ${candidate}`;
 
-// The scalar subquery makes PostgreSQL probe one candidate at a time and stop at the first free one.
+// The scalar subquery makes PostgreSQL probe candidates in turn and stop at the first free one.
 const probeFreeCode = prepareStatement('probeFreeCode', (db) =>
   db
     .select({ code: candidate })

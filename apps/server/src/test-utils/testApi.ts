@@ -20,7 +20,7 @@ interface TestApiOptions extends ServerOptions {
   environment?: Record<string, string>;
 }
 
-/** Serves the real API on a temporary database for the enclosing suite, emptied before each test. */
+/** Serves the real API to the enclosing suite, on a database that is emptied before each test. */
 export function setUpTestApi({ environment, ...serverOptions }: TestApiOptions = {}) {
   let storage: TemporaryStorage;
   let server: RunningServer;

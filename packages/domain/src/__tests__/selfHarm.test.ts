@@ -25,6 +25,8 @@ test.each([
   '세상에서 사라지고 싶어',
   '살 이유가 없다',
   '유서를 썼다',
+  '죽으면 편할까',
+  '나 같은 건 죽어야 한다',
 ])('matches the statement %j', (text) => {
   expect(isSelfHarmSuggested(text)).toBe(true);
 });

@@ -37,6 +37,7 @@ test.each([
   'I am a Black woman and I am tired',
   "I'm Jewish.",
   'Being trans is hard today',
+  'All those immigrants are a blessing to this country',
   'Two men kissing at sunset',
   '나는 게이다',
   '조선족 이모님이 반찬을 주셨다',

@@ -13,7 +13,7 @@ const getRandom = createRandom('background');
 const STAR_LAYERS = [
   { count: 34, radius: 0.55, opacity: 0.22 },
   { count: 16, radius: 0.75, opacity: 0.34 },
-  { count: 6, radius: 0.95, opacity: 0.5 },
+  { count: 6, radius: 0.95, opacity: 0.42 },
 ].map(({ count, radius, opacity }) => ({
   opacity,
   // Squaring concentrates the stars at the top, where the gradient is darkest.

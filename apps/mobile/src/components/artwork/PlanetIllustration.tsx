@@ -9,13 +9,27 @@ import { DISC_RADIUS } from './moonGeometry';
 import { PLANET_SURFACES } from './planetSurfaces';
 
 const AXIAL_TILT = 'rotate(-16)';
-const RING_PROPS = {
-  transform: AXIAL_TILT,
-  fill: 'none',
-  stroke: '#D9C79C',
-  strokeOpacity: 0.75,
-  strokeWidth: 8,
-};
+const RINGS = [
+  { radius: 60, width: 5, opacity: 0.3 },
+  { radius: 68, width: 10, opacity: 0.8 },
+  { radius: 78, width: 6, opacity: 0.5 },
+];
+
+/** The far half is drawn behind the disc and the near half in front of it. */
+function RingHalf({ half }: Readonly<{ half: 'far' | 'near' }>): ReactElement {
+  return (
+    <G transform={`${AXIAL_TILT} scale(1 0.28)`} fill="none" stroke="#E3D3AA">
+      {RINGS.map(({ radius, width, opacity }) => (
+        <Path
+          key={radius}
+          d={`M${-radius} 0A${radius} ${radius} 0 0 ${half === 'far' ? 1 : 0} ${radius} 0`}
+          strokeWidth={width}
+          strokeOpacity={opacity}
+        />
+      ))}
+    </G>
+  );
+}
 
 type Props = Readonly<{ planet: Planet; diameter: number }>;
 
@@ -49,12 +63,12 @@ export const PlanetIllustration = memo(function PlanetIllustration({
         </RadialGradient>
       </Defs>
       <Circle r={88} fill={`url(#${id}halo)`} />
-      {hasRing && <Path d="M-76 0A76 19 0 0 1 76 0" {...RING_PROPS} />}
+      {hasRing && <RingHalf half="far" />}
       <G clipPath={`url(#${id}disc)`}>
         <G transform={AXIAL_TILT}>{PLANET_SURFACES[planet]}</G>
       </G>
       <Circle r={DISC_RADIUS + 0.2} fill={`url(#${id}shade)`} />
-      {hasRing && <Path d="M-76 0A76 19 0 0 0 76 0" {...RING_PROPS} />}
+      {hasRing && <RingHalf half="near" />}
     </DiscCanvas>
   );
 });

@@ -30,7 +30,22 @@ test('Sky keeps its scroll position after going back', async ({ openApp, travele
   await expect.poll(() => app.getCenter(card)).toEqual(expectedCenter);
 });
 
-test('a refresh shows the new first row', async ({ openApp, traveler, friend }) => {
+test('a refresh at the top shows the new first row', async ({ openApp, traveler, friend }) => {
+  const app = await openApp(traveler);
+  await expect(app.getButton('Evening 30.')).toBeVisible();
+  await friend.createLog(LINE, { visibility: 'friends' });
+
+  await app.openTab('sky');
+
+  await expect(app.getButton(LINE)).toBeInViewport({ ratio: 1 });
+  await expect(app.page.getByTestId('feed-list')).toHaveJSProperty('scrollTop', 0);
+});
+
+test('a refresh from further down shows the first of many new rows', async ({
+  openApp,
+  traveler,
+  friend,
+}) => {
   const app = await openApp(traveler);
   await app.scrollListTo('feed-list', app.getButton('Evening 15.'));
   await friend.createNumberedLogs(8);
@@ -39,7 +54,7 @@ test('a refresh shows the new first row', async ({ openApp, traveler, friend }) 
   await app.openTab('sky');
 
   await expect(app.getButton(LINE)).toBeInViewport({ ratio: 1 });
-  await expect(app.getHeading('Waxing gibbous')).toBeInViewport();
+  await expect(app.page.getByTestId('feed-list')).toHaveJSProperty('scrollTop', 0);
 });
 
 test('Records shows a new log at the top after it was scrolled down', async ({

@@ -25,6 +25,12 @@
         overflow: clip;
       }
 
+      /* A covered screen keeps its layout, as on a phone. Otherwise its list loses its position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* Korean wraps at word boundaries. react-native-web sets its own overflow-wrap on text. */
       body * {
         word-break: keep-all;

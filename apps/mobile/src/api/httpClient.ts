@@ -41,7 +41,9 @@ export async function sendRequest<Data>(
       timeout: REQUEST_TIMEOUT_MS,
       ...config,
     });
-    return { data: response.data };
+    // A captive portal or a maintenance page answers 200 with HTML, which acknowledges nothing.
+    const isApiResponse = response.status === 204 || typeof response.data === 'object';
+    return isApiResponse ? { data: response.data } : { error: { errorCode: 'server_unreachable' } };
   } catch (error) {
     return { error: toFailure(error) };
   }

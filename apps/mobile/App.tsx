@@ -11,6 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { RuntimeContext } from './src/application/runtimeContext';
+import { discardCacheSnapshot } from './src/application/startup';
 import { useStartup } from './src/application/useStartup';
 import { ToastHost } from './src/components/toast';
 import { createI18n } from './src/i18n/createI18n';
@@ -33,6 +34,7 @@ export function App({ services }: Props): ReactElement {
             <ErrorBoundary
               FallbackComponent={ErrorScreen}
               onError={() => services.lifecycle.hideSplashScreen()}
+              onReset={() => discardCacheSnapshot(services)}
             >
               <AppContent services={services} i18n={i18n} />
             </ErrorBoundary>

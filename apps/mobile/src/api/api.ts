@@ -35,6 +35,10 @@ export const api = generatedApi
       getVoyage: { providesTags: ['Voyage'] },
       deleteAccount: { invalidatesTags: (_result, error) => (error ? ['Account'] : []) },
       createLog: { invalidatesTags: (log) => (log ? ['OwnLogs', 'Voyage'] : []) },
+      // The server may have made a change whose response was lost.
+      updateLog: {
+        invalidatesTags: (_log, error, { id }) => (error ? ['OwnLogs', { type: 'Log', id }] : []),
+      },
       deleteLog: { invalidatesTags: (_result, error) => (error ? [] : ['OwnLogs']) },
       observeLog: { invalidatesTags: ['ObservedLogs'] },
       saveLog: { invalidatesTags: ['SavedLogs'] },

@@ -8,6 +8,7 @@ import type { Unsubscribe } from '../services/types';
 import { restoreCacheSnapshot } from '../store/cacheSnapshot';
 import { loadState } from '../store/loadState';
 import { createStateWriter } from '../store/stateWriter';
+import { CACHE_KEY } from '../store/storageKeys';
 import { createAppStore } from '../store/store';
 import { combineSubscriptions, watchState } from '../store/subscriptions';
 import { startDeviceMonitor } from '../sync/deviceMonitor';
@@ -19,11 +20,13 @@ import { startPushRegistration } from '../sync/pushRegistration';
 import { startQuerySync } from '../sync/querySync';
 import { startRealtimeConnection } from '../sync/realtimeConnection';
 import type { Runtime } from '../sync/runtime';
+import { startStaleQueryRefetch } from '../sync/staleQueryRefetch';
 import { startTokenMonitor } from './signOut';
 
 /** Each runs from sign-in to sign-out. */
 const SESSION_PROCESSES = [
   startQuerySync,
+  startStaleQueryRefetch,
   startOutboxSender,
   startRealtimeConnection,
   startPushRegistration,
@@ -74,6 +77,11 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     // Aborts the requests in flight. Autosave has already stopped, so the stored cache remains.
     () => store.dispatch(api.util.resetApiState()),
   );
+}
+
+/** Call this before a restart after a crash, which cached data would otherwise repeat forever. */
+export function discardCacheSnapshot({ storage }: Services): void {
+  runInBackground('discardCacheSnapshot', storage.removeItem(CACHE_KEY));
 }
 
 /** The background task. The system may run it without mounting any component. */

@@ -62,6 +62,15 @@ export function insertCachedOwnLog(store: AppStore, log: Log): void {
 
 export function removeCachedLog(store: AppStore, logId: string): void {
   updateLogLists(store, (list) => removeItems(list, (log) => log.id === logId));
+  // RTK Query cannot remove one entry. A veiled copy has no text, and reads as unavailable.
+  store.dispatch(
+    updateQueryData('getLog', logId, ({ id, moonPhase, region }) => ({
+      id,
+      state: 'veiled' as const,
+      moonPhase,
+      region,
+    })),
+  );
   store.dispatch(updateQueryData('listCommentPages', logId, createEmptyPages));
   store.dispatch(
     updateQueryData('listNotificationPages', undefined, (list) =>
@@ -76,6 +85,10 @@ export function insertCachedComment(store: AppStore, logId: string, comment: Com
       pages.at(-1)?.items.push(comment);
     }),
   );
+  // A list that failed to load may have no page to take the comment.
+  if (api.endpoints.listCommentPages.select(logId)(store.getState()).isError) {
+    store.dispatch(invalidateTags([{ type: 'Log', id: logId }]));
+  }
 }
 
 export function removeCachedComment(store: AppStore, logId: string, commentId: string): void {

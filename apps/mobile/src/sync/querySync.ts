@@ -28,7 +28,8 @@ export function startQuerySync({ store }: Runtime): Unsubscribe {
     }),
     store.startListening({
       matcher: endpoints.getLog.matchFulfilled,
-      effect: ({ payload: log }) => updateCachedLog(store, log),
+      effect: ({ payload: log }) =>
+        'text' in log ? updateCachedLog(store, log) : removeCachedLog(store, log.id),
     }),
     store.startListening({
       matcher: endpoints.getLog.matchRejected,

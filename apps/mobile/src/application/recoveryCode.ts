@@ -37,9 +37,9 @@ export function useIsReplacingRecoveryCode(): boolean {
 /** Erases the old copy before any request, so that a lost response cannot leave a dead code. */
 export async function startRecoveryCodeReplacement(runtime: Runtime): Promise<void> {
   assertOnline(runtime);
+  await updateSecrets(runtime.services.secureStorage, { recoveryCode: null });
   runtime.store.dispatch(sessionChanged({ isReplacingRecoveryCode: true }));
   await runtime.saveState();
-  await updateSecrets(runtime.services.secureStorage, { recoveryCode: null });
 }
 
 /** Returns the new code that awaits confirmation, and requests one when none is stored. */

@@ -15,10 +15,13 @@ async function loadSession({ storage, secureStorage }: Services): Promise<Sessio
   if (!session?.travelerCode) {
     return SIGNED_OUT_SESSION;
   }
-  const { travelerCode, token } = await readSecrets(secureStorage);
-  return token && travelerCode === session.travelerCode
-    ? { ...session, token }
-    : SIGNED_OUT_SESSION;
+  const { travelerCode, token, recoveryCode } = await readSecrets(secureStorage);
+  if (!token || travelerCode !== session.travelerCode) {
+    return SIGNED_OUT_SESSION;
+  }
+  // The app can be killed after it erases the old code and before it stores the session.
+  const isReplacingRecoveryCode = session.isReplacingRecoveryCode || recoveryCode === null;
+  return { ...session, token, isReplacingRecoveryCode };
 }
 
 export async function loadUnsentState(

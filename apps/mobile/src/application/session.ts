@@ -9,6 +9,10 @@ export function useSessionStage(): SessionStage {
   );
 }
 
+export function useWasSessionRevoked(): boolean {
+  return useAppSelector((state) => state.device.wasSessionRevoked);
+}
+
 /** Returns an empty string while signed out. */
 export function useTravelerCode(): string {
   return useAppSelector((state) => state.session.travelerCode ?? '');

@@ -2,6 +2,7 @@ import { api } from '../api/api';
 import { tokenRejected } from '../api/baseApi';
 import { runInBackground } from '../logger';
 import type { Unsubscribe } from '../services/types';
+import { deviceChanged } from '../store/deviceSlice';
 import { updateSecrets } from '../store/secrets';
 import { sessionChanged, sessionEnded } from '../store/sessionSlice';
 import { settingsChanged } from '../store/settingsSlice';
@@ -28,8 +29,9 @@ export function endSession({ services, store, saveState }: Runtime): void {
   );
 }
 
-async function signOut(runtime: Runtime): Promise<void> {
-  const { services } = runtime;
+async function signOut(runtime: Runtime, reason: 'revoked' | 'deleted'): Promise<void> {
+  const { services, store } = runtime;
+  store.dispatch(deviceChanged({ wasSessionRevoked: reason === 'revoked' }));
   endSession(runtime);
   // A session ends only when its account is deleted or its recovery code is replaced.
   await updateSecrets(services.secureStorage, {
@@ -47,7 +49,7 @@ async function eraseLocalAccount(runtime: Runtime): Promise<void> {
     return;
   }
   store.dispatch(settingsChanged({ lastAddress: null, isAppLockEnabled: false }));
-  runInBackground('signOut', signOut(runtime));
+  runInBackground('signOut', signOut(runtime, 'deleted'));
   await runtime.saveState();
   await Promise.all([
     services.storage.removeItem(getUnsentKey(session.travelerCode)),
@@ -73,14 +75,18 @@ export function startTokenMonitor(runtime: Runtime): Unsubscribe {
         const { isDeletionRequested } = store.getState().session;
         runInBackground(
           'signOut',
-          isDeletionRequested ? eraseLocalAccount(runtime) : signOut(runtime),
+          isDeletionRequested ? eraseLocalAccount(runtime) : signOut(runtime, 'revoked'),
         );
       },
     }),
     store.startListening({
       matcher: api.endpoints.getAccount.matchFulfilled,
       effect: () => {
-        store.dispatch(sessionChanged({ isDeletionRequested: false }));
+        // The account still exists, which proves a failure only once the deletion has settled.
+        const isDeletionRequested = store
+          .dispatch(api.util.getRunningMutationsThunk())
+          .some(({ arg }) => arg.endpointName === api.endpoints.deleteAccount.name);
+        store.dispatch(sessionChanged({ isDeletionRequested }));
       },
     }),
   );

@@ -8,6 +8,8 @@ export type DeviceState = {
   isOnline: boolean;
   lifecycleState: LifecycleState;
   hasStorageError: boolean;
+  /** True when the server, not the traveler, ended the latest session. */
+  wasSessionRevoked: boolean;
   /** `prompted` is locked too; it stops a cancelled prompt from reopening by itself. */
   lockStatus: 'unlocked' | 'locked' | 'prompted';
   openSystemPromptCount: number;
@@ -21,6 +23,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   isOnline: true,
   lifecycleState: 'active',
   hasStorageError: false,
+  wasSessionRevoked: false,
   lockStatus: 'unlocked',
   openSystemPromptCount: 0,
   locationPermission: null,

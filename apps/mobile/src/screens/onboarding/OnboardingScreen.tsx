@@ -3,6 +3,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { useRuntime } from '../../application/runtimeContext';
+import { useWasSessionRevoked } from '../../application/session';
 import { beginAccount } from '../../application/signIn';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -22,11 +23,13 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
   const { t } = useTranslation();
   const runtime = useRuntime();
   const signUp = useAction(() => beginAccount(runtime));
+  const wasSessionRevoked = useWasSessionRevoked();
+  const errorCode = signUp.errorCode ?? (wasSessionRevoked ? 'unauthorized' : null);
   const actions = (
     <View>
-      {signUp.errorCode && (
+      {errorCode && (
         <View style={styles.error}>
-          <ErrorMessage message={translateSignInError(t, signUp.errorCode)} />
+          <ErrorMessage message={translateSignInError(t, errorCode)} />
         </View>
       )}
       <Button label={t('onboarding.begin')} isBusy={signUp.isBusy} onPress={signUp.run} />

@@ -34,6 +34,19 @@ export const SHARING_REFUSAL_CODES: readonly AppErrorCode[] = [
   'traveler_banned',
 ];
 
+const TYPED_CODE_ERROR_CODES: readonly AppErrorCode[] = [
+  'code_ambiguous_character',
+  'code_malformed',
+  'not_found',
+  'own_code',
+  'recovery_code_not_found',
+];
+
+/** True when the fault is in a typed traveler code or recovery code, and not in the connection. */
+export function isTypedCodeError(errorCode: AppErrorCode | null): boolean {
+  return errorCode !== null && TYPED_CODE_ERROR_CODES.includes(errorCode);
+}
+
 /** A plain object, because RTK Query keeps failures in the store. */
 export type Failure = Readonly<{ errorCode: AppErrorCode; retryAfterSeconds?: number }>;
 

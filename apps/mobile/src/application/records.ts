@@ -52,10 +52,20 @@ export function useRecords(segment: RecordSegment, typedSearchText: string): Pag
   return { ...matchingLogs, items: cachedMatches, isLoaded: cachedMatches.length > 0 };
 }
 
-/** Maps each `YYYY-MM-DD` of `month` on which the traveler wrote to its number of logs. */
-export function useWrittenDayCounts(month: Date): ReadonlyMap<string, number> {
-  const { currentData } = api.endpoints.getCalendar.useQuery(lightFormat(month, 'yyyy-MM'));
-  return new Map(currentData?.days.map(({ date, logCount }) => [date, logCount]));
+export type WrittenDays = Readonly<{
+  /** Maps each `YYYY-MM-DD` on which the traveler wrote to its number of logs. */
+  logCountsByDate: ReadonlyMap<string, number>;
+  refetchDays: () => Promise<unknown>;
+}>;
+
+export function useWrittenDays(month: Date): WrittenDays {
+  const { currentData, refetch } = api.endpoints.getCalendar.useQuery(
+    lightFormat(month, 'yyyy-MM'),
+  );
+  return {
+    logCountsByDate: new Map(currentData?.days.map(({ date, logCount }) => [date, logCount])),
+    refetchDays: refetch,
+  };
 }
 
 export function useLogsOfDay(day: Date): PagedItems<Log> {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrittenDayCounts } from '../../application/records';
+import { useWrittenDays } from '../../application/records';
 import { useRuntime } from '../../application/runtimeContext';
 import { useCurrentTime } from '../../application/useCurrentTime';
 import { MoonCalendar } from '../../components/calendar/MoonCalendar';
@@ -16,14 +16,14 @@ export function CalendarScreen({ navigation }: StackScreenProps<'Calendar'>): Re
   const { firstWeekday } = useRuntime().services.locale;
   const today = useCurrentTime();
   const [selectedDay, setSelectedDay] = useState(today);
-  const logCountsByDate = useWrittenDayCounts(selectedDay);
+  const { logCountsByDate, refetchDays } = useWrittenDays(selectedDay);
   const rows = useCalendarRows(selectedDay);
   return (
     <Screen>
       <TitleBar title={t('calendar.title')} onBack={navigation.goBack} />
       <RecordList
         testID="calendar-list"
-        rows={rows}
+        rows={{ ...rows, refreshItems: () => Promise.all([rows.refreshItems(), refetchDays()]) }}
         header={
           <MoonCalendar
             selectedDay={selectedDay}

@@ -16,6 +16,7 @@ import { TitleBar } from '../../components/TitleBar';
 import { TitleBarButton } from '../../components/TitleBarButton';
 import { useAction } from '../../components/useAction';
 import { spacing } from '../../theme/metrics';
+import { goBackIfFocused } from '../goBackIfFocused';
 import { CrisisSupportCard } from '../write/CrisisSupportCard';
 import { DraftCounter } from '../write/DraftCounter';
 import { DraftPhoto } from '../write/DraftPhoto';
@@ -42,7 +43,7 @@ export function LogEditor({ initialDraft, hint, onSave }: Props): ReactElement {
   const saving = useAction(async () => {
     await onSave(cloneDraft(form.getValues()));
     isSavedRef.current = true;
-    navigation.goBack();
+    goBackIfFocused(navigation);
   });
 
   return (

@@ -14,6 +14,7 @@ import { ErrorMessage } from '../../components/ErrorMessage';
 import { Surface } from '../../components/Surface';
 import { showToast } from '../../components/toast';
 import { useAction } from '../../components/useAction';
+import { isTypedCodeError } from '../../errors';
 import { translateFriendRequestError } from '../../i18n/translateError';
 import { spacing } from '../../theme/metrics';
 
@@ -50,7 +51,7 @@ export function FriendRequestForm(): ReactElement {
           label={t('friends.codeLabel')}
           placeholder={t('friends.codePlaceholder')}
           value={field.value}
-          isInvalid={sending.errorCode !== null}
+          isInvalid={isTypedCodeError(sending.errorCode)}
           onChangeText={handleChangeText}
           onSubmitEditing={() => sending.run()}
           style={styles.field}

@@ -14,6 +14,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { TitleBar } from '../../components/TitleBar';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
+import { goBackIfFocused } from '../goBackIfFocused';
 import { CommentSheet } from '../logActions/CommentSheet';
 import { OwnLogSheet } from '../logActions/OwnLogSheet';
 import { SharedLogSheet } from '../logActions/SharedLogSheet';
@@ -78,9 +79,9 @@ export function LogDetailScreen({
       return <CommentSheet log={target.log} comment={target.comment} {...sheetProps} />;
     }
     return target.log.isViewerAuthor ? (
-      <OwnLogSheet log={target.log} onDeleted={navigation.goBack} {...sheetProps} />
+      <OwnLogSheet log={target.log} onDeleted={() => goBackIfFocused(navigation)} {...sheetProps} />
     ) : (
-      <SharedLogSheet logId={logId} onRemoved={navigation.goBack} {...sheetProps} />
+      <SharedLogSheet logId={logId} onRemoved={() => goBackIfFocused(navigation)} {...sheetProps} />
     );
   }
 

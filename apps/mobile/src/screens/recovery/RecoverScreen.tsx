@@ -17,6 +17,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TitleBar } from '../../components/TitleBar';
 import { useAction } from '../../components/useAction';
+import { isTypedCodeError } from '../../errors';
 import { translateSignInError } from '../../i18n/translateError';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
@@ -48,7 +49,7 @@ export function RecoverScreen({ navigation }: StackScreenProps<'Recover'>): Reac
           placeholder={t('recover.placeholder')}
           value={typedCode}
           editable={!isLocked}
-          isInvalid={recovery.errorCode !== null}
+          isInvalid={isTypedCodeError(recovery.errorCode)}
           onChangeText={handleChangeText}
           onSubmitEditing={() => recovery.run(typedCode)}
           style={styles.field}

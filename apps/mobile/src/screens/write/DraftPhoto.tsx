@@ -12,7 +12,7 @@ export function DraftPhoto({ isPosting }: Readonly<{ isPosting: boolean }>): Rea
   const uploadFraction = useUploadFraction();
 
   function removePhoto(): void {
-    setValue('photo', null);
+    setValue('photo', null, { shouldDirty: true });
     setValue('photoDescription', '');
   }
 

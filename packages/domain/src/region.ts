@@ -17,8 +17,8 @@ export type RegionChoice = Readonly<{ granularity: RegionGranularity; region: st
 export type RegionErrorCode = TextErrorCode | 'region_has_coordinates';
 
 const PART_SEPARATOR = ', ';
-// Matches decimal degrees (37.56), a degree sign (37°), a number pair (37, 127) and "37N 127E".
-const COORDINATES = /\d[.,]\d|\d\s*°|\d\s*[,;/]\s*[-+]?\d|\d\s*[NS][\s,]*\d+\s*[EW]/i;
+// Matches two separate numbers (37.56, N37 E127) or a degree sign. "District 1" has neither.
+const COORDINATES = /\d\D+\d|\d\s*°/;
 
 export function parseRegion(input: string): ParseResult<RegionErrorCode> {
   const result = parseText(input, TEXT_LIMITS.region);

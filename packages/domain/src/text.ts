@@ -23,6 +23,8 @@ const ONLY_SPACES = /^ +$/;
 const CONTROL_CHARACTER_EXCEPT_BREAKS = /(?![\t\n\r\u0085])\p{Cc}/gu;
 const BIDIRECTIONAL_OVERRIDE = /[\u202A-\u202E\u2066-\u2069]/g;
 const LONE_SURROGATE = /\p{Cs}/gu;
+// NFKC would compose standalone jamo into syllables: ㅋㅠ would become 큐.
+const NON_JAMO_RUN = /[^\u3131-\u318E]+/g;
 const VISIBLE_CHARACTER = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cf}\u2800]/u;
 
 /** Returns `input` as one trimmed NFC line without control characters. */
@@ -67,7 +69,7 @@ export function getLogTextLimit(visibility: Visibility): number {
  */
 export function foldSearchText(input: string): string {
   return normalizeText(input)
-    .normalize('NFKC')
+    .replace(NON_JAMO_RUN, (run) => run.normalize('NFKC'))
     .toLowerCase()
     .replaceAll('ς', 'σ')
     .replaceAll('i\u0307', 'i')

@@ -44,12 +44,17 @@ test('broadens a stored region to its country and Unknown', () => {
   ]);
 });
 
-test.each(['37.5665, 126.9780', 'Seoul 37°33′N', '37, 127', '３７．５６', '37N 127E'])(
-  'refuses the coordinates in %j',
-  (input) => {
-    expect(parseRegion(input).errorCode).toBe('region_has_coordinates');
-  },
-);
+test.each([
+  '37.5665, 126.9780',
+  'Seoul 37°33′N',
+  '37, 127',
+  '３７．５６',
+  '37N 127E',
+  'N37 E127',
+  '37º33 126º58',
+])('refuses the coordinates in %j', (input) => {
+  expect(parseRegion(input).errorCode).toBe('region_has_coordinates');
+});
 
 test.each(['District 1, Vietnam', '6th of October City, Egypt', '종로1가, 대한민국'])(
   'accepts the digits in %j',

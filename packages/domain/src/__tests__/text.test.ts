@@ -91,3 +91,7 @@ test.each([
 ])('folds %j and %j to the same search text', (left, right) => {
   expect(foldSearchText(left)).toBe(foldSearchText(right));
 });
+
+test('keeps standalone jamo separate in search text', () => {
+  expect(foldSearchText('ㅋㅋㅠㅠ')).toContain(foldSearchText('ㅠㅠ'));
+});

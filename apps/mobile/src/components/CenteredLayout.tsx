@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme/metrics';
 import { Screen } from './Screen';
@@ -11,12 +12,13 @@ type Props = Readonly<{
 }>;
 
 export function CenteredLayout({ actions, children }: Props): ReactElement {
+  const marginBottom = useSafeAreaInsets().bottom;
   return (
     <Screen>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      <View style={styles.actions}>{actions}</View>
+      <View style={[styles.actions, { marginBottom }]}>{actions}</View>
     </Screen>
   );
 }

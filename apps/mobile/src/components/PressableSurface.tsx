@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-// React Native's own Pressable can lose taps on a moving view.
-import { Pressable } from 'react-native-gesture-handler';
+// React Native's Pressable can lose taps on a moving view. A swipe cancels this button.
+import { BaseButton } from 'react-native-gesture-handler';
 
 import { colors } from '../theme/colors';
+import { radii } from '../theme/metrics';
 import { Surface } from './Surface';
 
 type Props = Readonly<{
@@ -20,18 +21,24 @@ export function PressableSurface({
   style,
   children,
 }: Props): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
   return (
-    <Pressable
+    <BaseButton
       accessible
-      role="button"
+      accessibilityRole="button"
       accessibilityLabel={accessibilityLabel}
+      foreground
+      rippleColor={colors.separator}
+      style={styles.button}
+      onActiveStateChange={setIsPressed}
       onPress={() => onPress()}
     >
-      {({ pressed }) => <Surface style={[style, pressed && styles.pressed]}>{children}</Surface>}
-    </Pressable>
+      <Surface style={[style, isPressed && styles.pressed]}>{children}</Surface>
+    </BaseButton>
   );
 }
 
 const styles = StyleSheet.create({
+  button: { borderRadius: radii.card },
   pressed: { backgroundColor: colors.inputSurface },
 });

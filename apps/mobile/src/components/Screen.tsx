@@ -1,9 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../theme/colors';
 import { BackgroundGradient } from './artwork/BackgroundGradient';
+
+const BottomInsetContext = createContext(0);
+
+/** Content scrolls to the screen's edge, so its end needs this padding to clear the home indicator. */
+export function useBottomInset(): number {
+  return use(BottomInsetContext);
+}
 
 type Props = Readonly<{
   /** Set when a tab bar or another bar already keeps clear of the home indicator. */
@@ -14,14 +21,9 @@ type Props = Readonly<{
 export function Screen({ hasBottomBar = false, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.screen,
-        { paddingTop: insets.top, paddingBottom: hasBottomBar ? 0 : insets.bottom },
-      ]}
-    >
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       <BackgroundGradient />
-      {children}
+      <BottomInsetContext value={hasBottomBar ? 0 : insets.bottom}>{children}</BottomInsetContext>
     </View>
   );
 }

@@ -1,9 +1,12 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '../theme/colors';
 import { radii } from '../theme/metrics';
 import { getMaxFontScale, typography, type TextVariant } from '../theme/typography';
+
+// iOS draws the caret in this color too, and makes the highlight translucent by itself.
+const SELECTION_COLOR = Platform.OS === 'ios' ? colors.accent : colors.selection;
 
 // `maxLength` counts UTF-16 units and blocks the composition of the last Hangul syllable on iOS.
 export type TextFieldProps = Omit<TextInputProps, 'maxLength'> &
@@ -30,7 +33,7 @@ export function TextField({
       aria-label={label}
       keyboardAppearance="dark"
       cursorColor={colors.accent}
-      selectionColor={colors.selection}
+      selectionColor={SELECTION_COLOR}
       selectionHandleColor={colors.accent}
       placeholderTextColor={colors.textSecondary}
       maxFontSizeMultiplier={getMaxFontScale(variant)}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -27,13 +28,15 @@ export function showToast(message: string): void {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The toast library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <Toast
       config={toastConfig}
       type="info"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-      keyboardOffset={0}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}
+      avoidKeyboard={false}
     />
   );
 }

@@ -15,6 +15,7 @@ export const colors = {
   separator: 'rgba(255, 255, 255, 0.07)',
   outline: 'rgba(255, 255, 255, 0.2)',
   selection: 'rgba(233, 216, 166, 0.45)',
+  touchBarrier: 'rgba(22, 27, 54, 0.01)',
   moonLit: '#F1ECDC',
   moonShadow: '#121731',
   halo: '#AEB4E8',

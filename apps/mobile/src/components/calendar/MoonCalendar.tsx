@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate, formatIsoDate } from '../../i18n/dates';
 import { spacing } from '../../theme/metrics';
+import { useAnnouncement } from '../accessibility';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { CalendarDayCell } from './CalendarDayCell';
@@ -48,6 +49,7 @@ export function MoonCalendar({
   const { t } = useTranslation();
   const weeks = listWeeks(selectedDay, today, firstWeekday);
   const monthTitle = formatDate(t, selectedDay, 'monthYear');
+  useAnnouncement(monthTitle);
   const weekdayNames = weeks[0]?.map((day) => formatDate(t, day, 'weekdayInitial'));
   return (
     <View style={styles.calendar}>
@@ -60,7 +62,7 @@ export function MoonCalendar({
         />
         <AppText
           role="heading"
-          aria-live="polite"
+
           variant="displaySmall"
           isCentered
           style={styles.cell}

@@ -22,6 +22,7 @@ import {
 import type { PagedItems } from '../../application/usePagedItems';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import { useBottomInset } from '../Screen';
 import { LoadFailure } from './LoadFailure';
 import { OfflineBadge } from './OfflineBadge';
 import { RetryRow } from './RetryRow';
@@ -61,6 +62,7 @@ export function PagedList<Item>({
   ref,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
+  const bottomInset = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<Item>>(null);
   const isAtTopRef = useRef(true);
@@ -68,7 +70,7 @@ export function PagedList<Item>({
 
   function scrollToTop(): void {
     isAtTopRef.current = true;
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }
 
   useImperativeHandle(ref, () => ({
@@ -83,7 +85,7 @@ export function PagedList<Item>({
   // FlashList holds the visible rows still, which would leave a new first row off screen.
   useEffect(() => {
     if (isAtTopRef.current) {
-      listRef.current?.scrollToTop();
+      listRef.current?.scrollToTop({ animated: false });
     }
   }, [firstItemKey]);
 
@@ -177,6 +179,8 @@ export function PagedList<Item>({
           progressBackgroundColor={colors.inputSurface}
         />
       }
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
     />

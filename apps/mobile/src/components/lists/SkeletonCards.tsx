@@ -6,7 +6,7 @@ import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { Surface } from '../Surface';
 
-export function SkeletonCards({ count = 4 }: Readonly<{ count?: number }>): ReactElement {
+export function SkeletonCards({ count }: Readonly<{ count: number }>): ReactElement {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>

@@ -4,7 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
+import { colors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/metrics';
 import { joinLabels } from '../accessibility';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -78,5 +79,12 @@ const styles = StyleSheet.create({
   body: { flexDirection: 'row', gap: spacing.medium },
   bodyBesideActions: { paddingRight: 20 },
   text: { flex: 1 },
-  actions: { position: 'absolute', top: 9, right: 0 },
+  // Without a background, Android's gesture handler passes the tap through to the card.
+  actions: {
+    position: 'absolute',
+    top: 9,
+    right: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.touchBarrier,
+  },
 });

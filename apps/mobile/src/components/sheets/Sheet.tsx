@@ -1,11 +1,16 @@
 import { BottomSheet } from '@expo/ui/community/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 
-const MAX_HEIGHT_FRACTION = 0.85;
+/** The drag handle, and a strip of the backdrop that can be tapped. */
+const TOP_CLEARANCE = 64;
+/** Material's sheet is no wider than this, but it lays its content out at the window's width. */
+const MAX_WIDTH = 640;
 
 /** Closes the sheet and then calls `onClosed`. iOS cannot present or navigate any earlier. */
 type CloseSheet = (onClosed?: () => void) => void;
@@ -29,13 +34,22 @@ type Props = Readonly<{
   children: ReactNode;
 }>;
 
-export function Sheet({ onClosed, children }: Props): ReactElement | null {
-  const { height } = useWindowDimensions();
-  const isHidden = use(SheetsHiddenContext);
+export function Sheet({ onClosed, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - TOP_CLEARANCE;
+  // A tapped notification can open another screen below the sheet.
+  const isScreenFocused = useIsFocused();
+  const isHidden = use(SheetsHiddenContext) || !isScreenFocused;
   const sheetRef = useRef<BottomSheet>(null);
   const continuationRef = useRef<() => void>(undefined);
 
   useEffect(() => Keyboard.dismiss(), []);
+
+  useEffect(() => {
+    if (isHidden) {
+      sheetRef.current?.close();
+    }
+  }, [isHidden]);
 
   function handleClosed(): void {
     onClosed();
@@ -48,13 +62,10 @@ export function Sheet({ onClosed, children }: Props): ReactElement | null {
       sheetRef.current.close();
     } else {
       // The sheet was dismissed while its request was in flight.
-      handleClosed();
+      continuation?.();
     }
   }
 
-  if (isHidden) {
-    return null;
-  }
   return (
     <BottomSheet
       ref={sheetRef}
@@ -63,12 +74,12 @@ export function Sheet({ onClosed, children }: Props): ReactElement | null {
       backgroundStyle={styles.background}
     >
       <ScrollView
-        style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+        style={[styles.scrollView, { maxHeight }]}
         contentContainerStyle={styles.content}
         alwaysBounceVertical={false}
         nestedScrollEnabled
       >
-        <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
+        <CloseSheetContext value={closeSheet}>{!isHidden && children}</CloseSheetContext>
       </ScrollView>
     </BottomSheet>
   );
@@ -76,5 +87,6 @@ export function Sheet({ onClosed, children }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   background: { backgroundColor: colors.surface },
+  scrollView: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
   content: { gap: spacing.medium, padding: spacing.large, paddingBottom: spacing.extraLarge },
 });

@@ -236,7 +236,7 @@ export const en = {
   region: {
     title: 'Region',
     unknown: 'Unknown',
-    message: 'Choose how much your logs say about where you are.',
+    message: 'Choose the region that your logs carry.',
     locationOff: 'Location is off, so your logs carry no region.',
     notFound: "Your region hasn't been found yet. You can post without it.",
     turnOnLocation: 'Turn on location',

@@ -40,7 +40,7 @@ export const policies: Translation<typeof englishPolicies> = {
       },
       location: {
         heading: '정확한 위치 대신 지역만',
-        body: '휴대폰이 위치를 약 5km 단위로 어림한 뒤, 기기의 지도 서비스(Apple 또는 주로 Google)에서 지역 이름을 받아 와요. Moonline에는 내가 고른 지역과 시간대만 전달돼요. 사진의 위치 정보는 올리기 전에 지워요.',
+        body: '휴대폰이 위치를 약 5km 단위로 어림한 뒤, 기기의 지도 서비스(iPhone은 Apple, Android는 주로 Google)에서 지역 이름을 받아 와요. Moonline에는 내가 고른 지역과 시간대만 전달돼요. 사진의 위치 정보는 올리기 전에 지워요.',
       },
       tracking: {
         heading: '광고도 추적도 없어요',

@@ -39,7 +39,7 @@ export function ActionChip({
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1, maxWidth: '100%' },
+  target: { flexShrink: 1, maxWidth: '100%', paddingVertical: spacing.tiny },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

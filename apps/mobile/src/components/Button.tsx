@@ -54,10 +54,10 @@ export function Button({
       <View style={[styles.content, isBusy && styles.invisible]}>
         {icon && <Icon name={icon} color={contentColor} size={18} />}
         <AppText
-          variant="button"
+          variant={isCompact ? 'buttonSmall' : 'button'}
           color={contentColor}
           isCentered
-          style={[styles.label, isCompact && styles.compactLabel]}
+          style={styles.label}
         >
           {label}
         </AppText>
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: 18 },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.large },
   primary: { backgroundColor: colors.accent },
   secondary: { borderColor: colors.outline },
   plain: {},
@@ -91,5 +91,4 @@ const styles = StyleSheet.create({
   },
   invisible: { opacity: 0 },
   label: { flexShrink: 1 },
-  compactLabel: { fontSize: 15 },
 });

@@ -6,34 +6,34 @@ import { spacing } from '../theme/metrics';
 import { Screen } from './Screen';
 
 type Props = Readonly<{
-  /** Stays at the bottom, within reach of the thumb, while the content scrolls. */
+  /** Sits at the bottom, within reach of the thumb. */
   actions: ReactNode;
   children: ReactNode;
 }>;
 
 export function CenteredLayout({ actions, children }: Props): ReactElement {
-  const marginBottom = useSafeAreaInsets().bottom;
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.medium;
   return (
     <Screen>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {children}
+      <ScrollView
+        alwaysBounceVertical={false}
+        indicatorStyle="white"
+        contentContainerStyle={[styles.page, { paddingBottom }]}
+      >
+        <View style={styles.content}>{children}</View>
+        <View style={styles.actions}>{actions}</View>
       </ScrollView>
-      <View style={[styles.actions, { marginBottom }]}>{actions}</View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1, paddingHorizontal: spacing.extraLarge },
   content: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.small,
-    paddingHorizontal: spacing.extraLarge,
-    paddingVertical: spacing.medium,
+    paddingVertical: spacing.large,
   },
-  actions: {
-    gap: spacing.tiny,
-    paddingHorizontal: spacing.extraLarge,
-    paddingVertical: spacing.small,
-  },
+  actions: { gap: spacing.tiny },
 });

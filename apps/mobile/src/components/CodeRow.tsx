@@ -35,16 +35,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingVertical: spacing.small,
+    paddingVertical: 10,
     paddingRight: spacing.small,
   },
-  identity: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.medium,
-  },
+  identity: { maxWidth: '80%' },
   actions: {
     maxWidth: '100%',
     flexDirection: 'row',

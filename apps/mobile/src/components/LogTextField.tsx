@@ -23,5 +23,5 @@ export function LogTextField(props: Omit<TextFieldProps, 'label'>): ReactElement
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 0, minHeight: 108, textAlignVertical: 'top' },
+  field: { flexGrow: 1, flexBasis: 0, minHeight: 76, textAlignVertical: 'top' },
 });

@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.medium,
     borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
-    borderColor: colors.separator,
+    borderColor: colors.outline,
+    boxShadow: `0 4px 20px ${colors.background}`,
     backgroundColor: colors.selectedSurface,
   },
 });

@@ -17,6 +17,7 @@ export const typography = {
   title: { fontSize: 24, lineHeight: 32, fontWeight: '700' },
   header: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   button: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  buttonSmall: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
   row: { fontSize: 16, lineHeight: 22 },
   body: { fontSize: 15, lineHeight: 21 },
   label: { fontSize: 14, lineHeight: 18, fontWeight: '500' },

@@ -31,11 +31,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     columnGap: spacing.small,
     rowGap: 6,
   },
   leading: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 7 },
   caption: { flexShrink: 1 },
-  trailing: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10 },
+  trailing: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginLeft: 'auto',
+  },
 });

@@ -35,7 +35,7 @@ export function LogPhoto({ source, aspectRatio, description, onPress }: Props): 
         style={frameStyle}
       >
         <Icon name="image-refresh-outline" size={28} />
-        <AppText color="textSecondary" isCentered>
+        <AppText color="textSecondary" isCentered style={styles.message}>
           {t('photo.loadFailed')}
         </AppText>
       </Touchable>
@@ -63,6 +63,7 @@ export function LogPhoto({ source, aspectRatio, description, onPress }: Props): 
 }
 
 const styles = StyleSheet.create({
+  message: { paddingHorizontal: spacing.huge },
   frame: {
     width: '100%',
     alignItems: 'center',

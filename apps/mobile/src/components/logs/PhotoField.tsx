@@ -38,6 +38,9 @@ export function PhotoField({
           <View style={styles.description}>
             <TextField
               isBorderless
+              multiline
+              submitBehavior="blurAndSubmit"
+              style={styles.field}
               variant="body"
               label={t('photo.descriptionLabel')}
               placeholder={t('photo.descriptionPlaceholder')}
@@ -63,6 +66,7 @@ export function PhotoField({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 6, paddingRight: 0 },
+  field: { maxHeight: 110, paddingVertical: 13 },
   description: { flex: 1, paddingLeft: spacing.medium },
   progress: {
     flex: 1,

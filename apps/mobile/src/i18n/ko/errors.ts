@@ -6,7 +6,7 @@ const UNUSABLE_PHOTO = '사진을 읽을 수 없어요. 다른 사진을 골라 
 export const errors: Record<AppErrorCode, string> = {
   offline: '오프라인 상태예요',
   timeout: '응답이 늦어지고 있어요. 다시 시도해 주세요.',
-  server_unreachable: 'Moonline에 연결할 수 없어요. 네트워크를 확인하고 다시 시도해 주세요.',
+  server_unreachable: '서버에 연결할 수 없어요. 잠시 뒤에 다시 시도해 주세요.',
   database_unavailable: '잠시 이용할 수 없어요. 조금 뒤에 다시 시도해 주세요.',
   rate_limited: '요청이 너무 많아요. 나중에 다시 시도해 주세요.',
   storage_failed: '휴대폰에 저장하지 못했어요. 저장 공간을 확보하고 다시 시도해 주세요.',

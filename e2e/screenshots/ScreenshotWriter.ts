@@ -24,6 +24,10 @@ async function waitUntilRendered(): Promise<void> {
     await new Promise(requestAnimationFrame);
   }
   observer.disconnect();
+  // A lazy image outside the viewport would never decode.
+  for (const image of document.images) {
+    image.loading = 'eager';
+  }
   await Promise.allSettled([
     document.fonts.ready,
     ...[...document.images].map((image) => image.decode()),

@@ -35,6 +35,8 @@ export async function enlargeText({ page, t }: App): Promise<void> {
     ...(Object.keys(typography) as TextVariant[]).map((variant) =>
       createRule(variant, getMaxFontScale(variant)),
     ),
+    // A compact button takes its font size from a class.
+    `[style*="line-height"]:not([style*="font-size"]) { zoom: ${SYSTEM_FONT_SCALE}; }`,
     // StageList and SwipeActions set their own `maxFontSizeMultiplier`, which the page omits.
     createRule('caption', 1.15, `:is(${stageListSelectors.join()})`),
     createRule('caption', 1.2, '[aria-hidden] > [role="button"]'),

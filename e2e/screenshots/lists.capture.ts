@@ -43,7 +43,7 @@ test('lists loading', async ({ startCapture, traveler }) => {
   for await (const screen of visitScreens(app)) {
     await screenshots.captureState(
       `${screen}-loading`,
-      page.getByRole('progressbar', { name: t('common.loading') }),
+      page.getByRole('progressbar', { name: t('common.loading') }).locator('div'),
     );
   }
 });

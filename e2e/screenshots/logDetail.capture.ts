@@ -66,7 +66,7 @@ test("log-detail of another traveler's log", async ({
 
 test('log-detail and edit of own logs', async ({ startCapture, server, traveler, content }) => {
   const { region } = content;
-  const longText = `${content.paragraph.repeat(30).slice(0, 1999)}.`;
+  const longText = content.paragraph.repeat(30).slice(0, 1997).trimEnd().padEnd(2000, '.');
   await traveler.createLog(longText, { region, visibility: 'private' });
   const hiddenLog = await traveler.createLog(content.secondLine, { region });
   for (const reporter of await server.createTravelers(3)) {

@@ -18,7 +18,7 @@ const SMALL_PHONE = {
 export default defineConfig<ScreenshotOptions>(baseConfig, {
   testMatch: '*.capture.ts',
   outputDir: '../../test-results/screenshots',
-  use: { deviceScaleFactor: 2 },
+  use: { deviceScaleFactor: 1.5 },
   projects: [
     { name: 'en-390', use: { ...LARGE_PHONE, locale: 'en-GB' } },
     { name: 'ko-320', use: { ...SMALL_PHONE, locale: 'ko-KR' } },

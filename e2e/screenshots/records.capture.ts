@@ -48,6 +48,9 @@ test('records, calendar and the write queue', async ({ startCapture, demoTravele
   await device.reconnectNetwork();
   await app.getText(t('outbox.refused')).waitFor();
   await app.getText(t('outbox.waiting')).waitFor({ state: 'hidden' });
+  // Mounting the list again reloads the thumbnails that failed while offline.
+  await app.getTab(t('records.segments.saved')).click();
+  await app.getTab(t('records.segments.mine')).click();
   await screenshots.captureState(
     'records-refused-row',
     app.getText(t('errors.moderation_rejected')),

@@ -26,7 +26,9 @@ test('a first observation reaches the open app of the author', async ({ openApp,
 
   await app.pressButton('Activity, unread');
   await expect(app.getButton('Unread')).toContainText(`${observer.code} first observed your log`);
-  expect(receivedFrames).toContainEqual(expect.stringContaining('first_observation'));
+  await expect
+    .poll(() => receivedFrames)
+    .toContainEqual(expect.stringContaining('first_observation'));
 });
 
 test('Sky offers the veiled log that has waited longest', async ({ openApp, server, traveler }) => {

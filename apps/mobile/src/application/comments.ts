@@ -1,10 +1,15 @@
 import { parseText, TEXT_LIMITS } from '@moonline/domain';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 
 import { api } from '../api/api';
 import type { Comment, Log } from '../api/generatedApi';
-import { getValidValue, ignoreNotFound } from '../errors';
-import { insertCachedComment, removeCachedComment, updateCachedLog } from '../store/contentCache';
+import { AppError, getValidValue, ignoreNotFound } from '../errors';
+import {
+  hasCachedComment,
+  insertCachedComment,
+  removeCachedComment,
+  updateCachedLog,
+} from '../store/contentCache';
 import { runMutation } from '../store/store';
 import { commentDraftChanged } from '../store/unsentSlice';
 import type { Runtime } from '../sync/runtime';
@@ -35,31 +40,33 @@ export function useComments(logId: string): PagedItems<Comment> {
 
 export function useCommentDraft({ id: logId, commentCount }: Log): CommentDraft {
   const { services, store } = useRuntime();
-  const typedText = useAppSelector((state) => state.unsent.commentDraftsByLogId[logId] ?? '');
-  // A retry of the same text reuses its id, so a lost response creates no duplicate.
-  const attemptRef = useRef<{ id: string; text: string } | null>(null);
+  const draft = useAppSelector((state) => state.unsent.commentDraftsByLogId[logId]);
 
   function setText(text: string): void {
-    store.dispatch(commentDraftChanged({ logId, text }));
+    const id = services.idGenerator.createUuid();
+    store.dispatch(commentDraftChanged({ logId, draft: text ? { id, text } : undefined }));
   }
 
   async function postComment(): Promise<void> {
-    const text = getValidValue(parseText(typedText, TEXT_LIMITS.comment));
-    if (attemptRef.current?.text !== text) {
-      attemptRef.current = { id: services.idGenerator.createUuid(), text };
+    if (!draft) {
+      throw new AppError('text_empty');
     }
+    const text = getValidValue(parseText(draft.text, TEXT_LIMITS.comment));
     const comment = await runMutation(store, api.endpoints.createComment, {
       id: logId,
-      createCommentRequest: attemptRef.current,
+      createCommentRequest: { id: draft.id, text },
     });
-    attemptRef.current = null;
-    insertCachedComment(store, logId, comment);
-    updateCachedLog(store, { id: logId, commentCount: commentCount + 1 });
+    if (!hasCachedComment(store.getState(), logId, comment.id)) {
+      insertCachedComment(store, logId, comment);
+      updateCachedLog(store, { id: logId, commentCount: commentCount + 1 });
+    }
     // Keeps anything that was typed while the request was in flight.
-    setText(store.getState().unsent.commentDraftsByLogId[logId]?.replace(typedText, '') ?? '');
+    setText(
+      store.getState().unsent.commentDraftsByLogId[logId]?.text.replace(draft.text, '') ?? '',
+    );
   }
 
-  return { text: typedText, setText, postComment };
+  return { text: draft?.text ?? '', setText, postComment };
 }
 
 export function evictComment({ store }: Runtime, logId: string, commentId: string): void {

@@ -56,7 +56,7 @@ export function evictLog({ services, store }: Runtime, logId: string): void {
     runInBackground('clearImageCache', services.photos.clearImageCache());
   }
   removeCachedLog(store, logId);
-  store.dispatch(commentDraftChanged({ logId, text: '' }));
+  store.dispatch(commentDraftChanged({ logId, draft: undefined }));
 }
 
 export async function deleteLog(runtime: Runtime, logId: string): Promise<void> {

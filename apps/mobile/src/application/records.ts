@@ -1,17 +1,15 @@
-import { foldSearchText, getMoonPhase, getPhaseStartTime } from '@moonline/domain';
-import { lightFormat } from 'date-fns/lightFormat';
+import { foldSearchText } from '@moonline/domain';
 import { useEffect, useMemo, useState } from 'react';
 
 import { api, type RecordQuery, type RecordSegment } from '../api/api';
 import type { Log } from '../api/generatedApi';
-import { formatIsoDate } from '../i18n/dates';
 import { usePagedItems, type PagedItems } from './usePagedItems';
 
 export { RECORD_SEGMENTS, type RecordSegment } from '../api/api';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
-function useRecordQuery(query: RecordQuery): PagedItems<Log> {
+export function useRecordQuery(query: RecordQuery): PagedItems<Log> {
   return usePagedItems(api.useListRecordPagesInfiniteQuery(query));
 }
 
@@ -50,33 +48,4 @@ export function useRecords(segment: RecordSegment, typedSearchText: string): Pag
     return matchingLogs;
   }
   return { ...matchingLogs, items: cachedMatches, isLoaded: cachedMatches.length > 0 };
-}
-
-export type WrittenDays = Readonly<{
-  /** Maps each `YYYY-MM-DD` on which the traveler wrote to its number of logs. */
-  logCountsByDate: ReadonlyMap<string, number>;
-  refetchDays: () => Promise<unknown>;
-}>;
-
-export function useWrittenDays(month: Date): WrittenDays {
-  const { currentData, refetch } = api.endpoints.getCalendar.useQuery(
-    lightFormat(month, 'yyyy-MM'),
-  );
-  return {
-    logCountsByDate: new Map(currentData?.days.map(({ date, logCount }) => [date, logCount])),
-    refetchDays: refetch,
-  };
-}
-
-export function useLogsOfDay(day: Date): PagedItems<Log> {
-  return useRecordQuery({ segment: 'mine', writtenDate: formatIsoDate(day) });
-}
-
-/** Lists the traveler's logs from the phase of `instant` in earlier lunations. */
-export function useEarlierPhaseLogs(instant: Date): PagedItems<Log> {
-  return useRecordQuery({
-    segment: 'mine',
-    moonPhase: getMoonPhase(instant),
-    writtenBefore: getPhaseStartTime(instant).toISOString(),
-  });
 }

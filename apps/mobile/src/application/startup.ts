@@ -87,6 +87,8 @@ export function discardCacheSnapshot({ storage }: Services): void {
 /** The background task. The system may run it without mounting any component. */
 export async function pollPushMessages(services: Services): Promise<void> {
   const runtime = await createRuntime(services, createI18n(services.locale));
+  // The task reads no cached query, and each would keep an eviction timer running.
+  runtime.store.dispatch(api.util.resetApiState());
   if (runtime.store.getState().session.token) {
     await presentQueuedPushMessages(runtime);
   }

@@ -79,6 +79,11 @@ export function removeCachedLog(store: AppStore, logId: string): void {
   );
 }
 
+export function hasCachedComment(state: RootState, logId: string, commentId: string): boolean {
+  const { data } = api.endpoints.listCommentPages.select(logId)(state);
+  return data?.pages.some(({ items }) => items.some(({ id }) => id === commentId)) ?? false;
+}
+
 export function insertCachedComment(store: AppStore, logId: string, comment: Comment): void {
   store.dispatch(
     updateQueryData('listCommentPages', logId, ({ pages }) => {

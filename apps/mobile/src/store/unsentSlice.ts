@@ -1,7 +1,7 @@
 import type { Visibility } from '@moonline/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { CreateLogRequest } from '../api/generatedApi';
+import type { CreateCommentRequest, CreateLogRequest } from '../api/generatedApi';
 import type { AppErrorCode } from '../errors';
 import type { LocalPhoto } from '../services/photoService';
 import { sessionEnded } from './sessionSlice';
@@ -29,7 +29,8 @@ export type UnsentState = {
   outbox: OutboxEntry[];
   /** Discarded entries, which a request with a lost response may have published. */
   discardedLogIds: string[];
-  commentDraftsByLogId: Record<string, string | undefined>;
+  /** A retry of an unchanged draft reuses its id, so a lost response creates no duplicate. */
+  commentDraftsByLogId: Record<string, CreateCommentRequest | undefined>;
 };
 
 export const EMPTY_DRAFT: Draft = {
@@ -80,8 +81,11 @@ export const unsentSlice = createSlice({
     discardAcknowledged: (state, { payload: id }: PayloadAction<string>) => {
       state.discardedLogIds = state.discardedLogIds.filter((logId) => logId !== id);
     },
-    commentDraftChanged: (state, { payload }: PayloadAction<{ logId: string; text: string }>) => {
-      state.commentDraftsByLogId[payload.logId] = payload.text || undefined;
+    commentDraftChanged: (
+      state,
+      { payload }: PayloadAction<{ logId: string; draft: CreateCommentRequest | undefined }>,
+    ) => {
+      state.commentDraftsByLogId[payload.logId] = payload.draft;
     },
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => EMPTY_UNSENT_STATE),

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { runInBackground } from '../logger';
 import type { LifecycleState } from '../services/appLifecycle';
 import type { Unsubscribe } from '../services/types';
@@ -12,8 +14,9 @@ export function selectIsOnlineInForeground({ device }: RootState): boolean {
 
 export function lockAppIfEnabled(store: AppStore): void {
   const { settings, device } = store.getState();
-  // Android reports a system prompt or the photo picker as a move to the background.
-  if (settings.isAppLockEnabled && device.openSystemPromptCount === 0) {
+  // Unlike iOS, Android reports a system prompt or the photo picker as a move to the background.
+  const isBehindSystemPrompt = Platform.OS !== 'ios' && device.openSystemPromptCount > 0;
+  if (settings.isAppLockEnabled && !isBehindSystemPrompt) {
     store.dispatch(deviceChanged({ lockStatus: 'locked' }));
   }
 }

@@ -43,7 +43,7 @@ test('the draft returns when the same account is recovered', async () => {
 
   await submitRecoveryCode(recoveryCode);
 
-  await pressButtons('Not now', 'Write');
+  await pressButtons('Continue', 'Write');
   expect(screen.getByLabelText('Your line')).toHaveDisplayValue('Half a thought');
 });
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrittenDays } from '../../application/records';
+import { useWrittenDays } from '../../application/calendar';
 import { useRuntime } from '../../application/runtimeContext';
 import { useCurrentTime } from '../../application/useCurrentTime';
 import { MoonCalendar } from '../../components/calendar/MoonCalendar';

@@ -2,8 +2,8 @@ import { countLunationsBetween } from '@moonline/domain';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 
+import { useEarlierPhaseLogs, useLogsOfDay } from '../../application/calendar';
 import { useOutbox } from '../../application/outbox';
-import { useEarlierPhaseLogs, useLogsOfDay } from '../../application/records';
 import { combinePagedItems, type PagedItems } from '../../application/usePagedItems';
 import { formatDate, getDisplayDate } from '../../i18n/dates';
 import { translateRegion } from '../../i18n/translateRegion';
@@ -36,10 +36,20 @@ export function useCalendarRows(day: Date): PagedItems<RecordRow> {
     ),
   );
 
-  return combinePagedItems(dayLogs, earlierLogs, [
-    ...createSection('day', formatDate(t, day, 'weekdayDate'), dayRows, t('calendar.emptyDay')),
-    ...(dayLogs.hasMore
-      ? []
-      : createSection('earlier', t('calendar.earlier'), earlierRows, t('calendar.emptyEarlier'))),
-  ]);
+  const daySection = createSection(
+    'day',
+    formatDate(t, day, 'weekdayDate'),
+    dayRows,
+    t('calendar.emptyDay'),
+  );
+  const earlierSection =
+    earlierLogs.isLoaded && !dayLogs.hasMore
+      ? createSection('earlier', t('calendar.earlier'), earlierRows, t('calendar.emptyEarlier'))
+      : [];
+  // Offline, the cache can hold the day's logs without those of earlier lunations.
+  return {
+    ...combinePagedItems(dayLogs, earlierLogs, []),
+    items: dayLogs.isLoaded ? [...daySection, ...earlierSection] : [],
+    isLoaded: dayLogs.isLoaded,
+  };
 }

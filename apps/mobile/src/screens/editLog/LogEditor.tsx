@@ -4,6 +4,7 @@ import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { cloneDraft, isDraftValid, type Draft } from '../../application/draft';
 import { AppText } from '../../components/AppText';
@@ -30,6 +31,7 @@ type Props = Readonly<{
 export function LogEditor({ initialDraft, hint, onSave }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const form = useForm<Draft>({ defaultValues: initialDraft });
   const isValid = useWatch({ control: form.control, compute: isDraftValid });
   const { isDirty } = form.formState;
@@ -56,9 +58,13 @@ export function LogEditor({ initialDraft, hint, onSave }: Props): ReactElement {
           onPress={saving.run}
         />
       </TitleBar>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
         <FormProvider {...form}>
-          <View style={styles.form}>
+          <View style={[styles.form, { paddingBottom: insets.bottom + spacing.large }]}>
             {saving.errorMessage && <ErrorMessage message={saving.errorMessage} />}
             <Controller
               control={form.control}

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Comment, Log } from '../../api/generatedApi';
-import { useComments } from '../../application/comments';
+import { isCommentable, useComments } from '../../application/comments';
 import { useCurrentTime } from '../../application/useCurrentTime';
 import { AppText } from '../../components/AppText';
 import { PagedList, type PagedListHandle } from '../../components/lists/PagedList';
@@ -38,7 +38,6 @@ export function CommentThread({ log, header, onRefresh, onShowActions }: Props):
     // The keyboard covers the composer's own padding for the home indicator.
     <KeyboardAvoidingView
       behavior="padding"
-      automaticOffset
       keyboardVerticalOffset={-insets.bottom}
       style={styles.thread}
     >
@@ -61,7 +60,9 @@ export function CommentThread({ log, header, onRefresh, onShowActions }: Props):
         header={header}
         emptyState={<AppText color="textSecondary">{t('comments.empty')}</AppText>}
       />
-      <CommentComposer log={log} onPosted={() => setPostedCount((count) => count + 1)} />
+      {isCommentable(log) && (
+        <CommentComposer log={log} onPosted={() => setPostedCount((count) => count + 1)} />
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -61,7 +61,7 @@ export function LogDetailScreen({
         onOpenPhoto={(photo) => navigation.navigate('Photo', photo)}
       />
     );
-    return isCommentable(log) ? (
+    return isCommentable(log) || log.commentCount > 0 ? (
       <CommentThread
         log={log}
         header={<View style={styles.padded}>{content}</View>}

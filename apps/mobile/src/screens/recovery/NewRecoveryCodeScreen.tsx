@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +27,8 @@ export function NewRecoveryCodeScreen({
   const request = useActionOnMount(async () =>
     setRecoveryCode(await getReplacementRecoveryCode(runtime)),
   );
+  // After Android's back button, a second visit would send a request that races this one.
+  usePreventRemove(request.isBusy, () => undefined);
   const confirmation = useToastAction(async () => {
     await confirmRecoveryCodeReplacement(runtime);
     navigation.goBack();

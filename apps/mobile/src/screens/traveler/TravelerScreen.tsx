@@ -7,6 +7,8 @@ import { useIncomingRequestCount } from '../../application/friendships';
 import { useLanguage } from '../../application/language';
 import { useNotificationPermission } from '../../application/notifications';
 import { useIsReplacingRecoveryCode } from '../../application/recoveryCode';
+import { useRuntime } from '../../application/runtimeContext';
+import { deleteAccount } from '../../application/signOut';
 import { MenuRow } from '../../components/MenuRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -14,6 +16,8 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Sheet } from '../../components/sheets/Sheet';
 import { Surface } from '../../components/Surface';
 import { TitleBar } from '../../components/TitleBar';
+import { showToast } from '../../components/toast';
+import { useToastAction } from '../../components/useAction';
 import type { TabScreenProps } from '../../navigation/routes';
 import { AppLockPanel } from './AppLockPanel';
 import { DeleteAccountPanel } from './DeleteAccountPanel';
@@ -26,12 +30,17 @@ import { SwitchAccountPanel } from './SwitchAccountPanel';
 
 export function TravelerScreen({ navigation }: TabScreenProps<'Traveler'>): ReactElement {
   const { t } = useTranslation();
+  const runtime = useRuntime();
   const language = useLanguage();
   const requestCount = useIncomingRequestCount();
   const areNotificationsOn = useNotificationPermission() === 'granted';
   const isAppLockEnabled = useIsAppLockEnabled();
   const isReplacingCode = useIsReplacingRecoveryCode();
   const [sheetContent, setSheetContent] = useState<ReactNode>(null);
+  const deletion = useToastAction(async () => {
+    await deleteAccount(runtime);
+    showToast(t('deleteAccount.done'));
+  });
 
   function openNewRecoveryCode(): void {
     navigation.navigate('NewRecoveryCode');
@@ -131,9 +140,13 @@ export function TravelerScreen({ navigation }: TabScreenProps<'Traveler'>): Reac
             isDestructive
             icon="trash-can-outline"
             label={t('deleteAccount.action')}
+            isBusy={deletion.isBusy}
             onPress={() =>
               setSheetContent(
-                <DeleteAccountPanel onExport={() => setSheetContent(<ExportPanel />)} />,
+                <DeleteAccountPanel
+                  onConfirmed={deletion.run}
+                  onExport={() => setSheetContent(<ExportPanel />)}
+                />,
               )
             }
           />

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { openLink } from '../../application/device';
 import type { Draft } from '../../application/draft';
 import { useRuntime } from '../../application/runtimeContext';
-import { joinLabels } from '../../components/accessibility';
+import { joinLabels, useAnnouncement } from '../../components/accessibility';
 import { ActionChip } from '../../components/ActionChip';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -17,19 +17,23 @@ import { spacing } from '../../theme/metrics';
 
 /** Offers a crisis line when the text suggests self-harm. The match runs here and sends nothing. */
 export function CrisisSupportCard(): ReactElement | null {
-  const { t } = useTranslation();
-  const runtime = useRuntime();
   const { control } = useFormContext<Draft>();
   const isSuggested = useWatch({ control, name: 'text', compute: isSelfHarmSuggested });
   const [isDismissed, setIsDismissed] = useState(false);
+  return isSuggested && !isDismissed ? (
+    <CrisisLineCard onDismiss={() => setIsDismissed(true)} />
+  ) : null;
+}
+
+function CrisisLineCard({ onDismiss }: Readonly<{ onDismiss: () => void }>): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
   const { name, contact, url } = getCrisisLine(runtime.services.locale.countryCode);
   const linkOpening = useToastAction(() => openLink(runtime, url));
   const icon = url.startsWith('tel:') ? 'phone-outline' : 'open-in-new';
-  if (!isSuggested || isDismissed) {
-    return null;
-  }
+  useAnnouncement(t('support.message'));
   return (
-    <Surface aria-live="polite" style={styles.card}>
+    <Surface style={styles.card}>
       <View style={styles.body}>
         <AppText>{t('support.message')}</AppText>
         <View style={styles.contact}>
@@ -45,12 +49,7 @@ export function CrisisSupportCard(): ReactElement | null {
           </AppText>
         </View>
       </View>
-      <IconButton
-        icon="close"
-        size={20}
-        label={t('support.dismiss')}
-        onPress={() => setIsDismissed(true)}
-      />
+      <IconButton icon="close" size={20} label={t('support.dismiss')} onPress={onDismiss} />
     </Surface>
   );
 }

@@ -79,7 +79,7 @@ export function WriteScreen({ navigation }: TabScreenProps<'Write'>): ReactEleme
             onPress={posting.run}
           />
         </TitleBar>
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}

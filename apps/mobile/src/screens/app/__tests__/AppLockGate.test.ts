@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { advanceClock } from '../../../test-utils/clock';
 import { createDeferred } from '../../../test-utils/createDeferred';
@@ -96,24 +97,33 @@ test('covers the app and an open sheet in the app switcher', async () => {
   expect(screen.queryByTestId('recovery-code')).not.toBeOnTheScreen();
 });
 
-test.each([
-  { minutes: 0, isLocked: false },
-  { minutes: 6, isLocked: true },
-])(
-  'after $minutes minutes in the photo picker, locked is $isLocked',
-  async ({ minutes, isLocked }) => {
-    const device = await renderWithAppLock();
-    const picker = createDeferred<null>();
-    device.photos.pickedPhotoUri = picker.promise;
-    await pressButtons('Write', 'Photo');
+describe('a move to the background while the photo picker is open', () => {
+  const defaultPlatform = Platform.OS;
+  afterEach(() => {
+    Platform.OS = defaultPlatform;
+  });
 
-    advanceClock(minutes * 60_000);
-    await suspendAndResumeApp(device);
-    await act(async () => picker.resolve(null));
+  test.each([
+    { platform: 'android', minutes: 0, isLocked: false },
+    { platform: 'android', minutes: 6, isLocked: true },
+    { platform: 'ios', minutes: 0, isLocked: true },
+  ])(
+    'on $platform for $minutes minutes locks: $isLocked',
+    async ({ platform, minutes, isLocked }) => {
+      const device = await renderWithAppLock();
+      const picker = createDeferred<null>();
+      device.photos.pickedPhotoUri = picker.promise;
+      await pressButtons('Write', 'Photo');
+      Platform.OS = platform;
 
-    expect(screen.queryByText(LOCKED) !== null).toBe(isLocked);
-  },
-);
+      advanceClock(minutes * 60_000);
+      await suspendAndResumeApp(device);
+      await act(async () => picker.resolve(null));
+
+      expect(screen.queryByText(LOCKED) !== null).toBe(isLocked);
+    },
+  );
+});
 
 test('stops locking once it is turned off', async () => {
   const device = await renderWithAppLock();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { CreateLogRequest } from '../../../api/generatedApi';
-import { createSignedInDevice } from '../../../test-utils/devices';
+import { createSignedInDevice, setOnline } from '../../../test-utils/devices';
 import {
   findButton,
   getButton,
@@ -89,9 +89,8 @@ test("starts the week on the device's first weekday", async () => {
 });
 
 test('Try again loads the marks too after a failed load', async () => {
-  const traveler = await createTraveler();
+  const { traveler } = await renderTab('Records');
   await traveler.createLog();
-  await renderTab('Records', { traveler });
   proxy.failRequests('*');
   await pressButton('Calendar');
   await waitForNetworkIdle();
@@ -100,4 +99,32 @@ test('Try again loads the marks too after a failed load', async () => {
   await pressButton('Try again');
 
   expect(await findButton('Friday, March 14, Full moon, 1 log')).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+  async function renderOfflineCalendar(logCount: number) {
+    const traveler = await createTraveler();
+    await traveler.createLogs(logCount, { writtenAt: '2025-03-03T20:00:00Z' });
+    await traveler.createLog({ text: 'Line of today' });
+    const { device } = await renderTab('Records', { traveler });
+    await setOnline(device, false);
+    await pressButton('Calendar');
+  }
+
+  test('marks and lists the days of the cached logs', async () => {
+    await renderOfflineCalendar(1);
+
+    await pressButton(/^Monday, March 3, .*, 1 log$/);
+
+    await waitFor(() => expect(listTexts(/^Line /)).toEqual(['Line 1']));
+  });
+
+  test('does not call a day empty when older logs are not cached', async () => {
+    await renderOfflineCalendar(20);
+    await screen.findByText('Line of today');
+
+    await pressButton(/^Saturday, March 1,/);
+
+    expect(await screen.findByText("This will load when you're back online.")).toBeOnTheScreen();
+  });
 });

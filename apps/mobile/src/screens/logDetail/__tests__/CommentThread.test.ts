@@ -10,9 +10,18 @@ import {
   pressButtons,
   scrollToRow,
 } from '../../../test-utils/interactions';
-import { proxy, waitForNetworkIdle, waitForPendingRequestCount } from '../../../test-utils/network';
-import { renderTab } from '../../../test-utils/renderApp';
-import { renderLogAsReader, renderSharedLog } from '../../../test-utils/renderLogDetail';
+import {
+  proxy,
+  waitForNetworkIdle,
+  waitForPendingRequestCount,
+  waitForRealtimeConnection,
+} from '../../../test-utils/network';
+import { renderTab, restartApp } from '../../../test-utils/renderApp';
+import {
+  renderLogAsAuthor,
+  renderLogAsReader,
+  renderSharedLog,
+} from '../../../test-utils/renderLogDetail';
 import {
   createObservedLog,
   createTraveler,
@@ -70,6 +79,18 @@ describe('the list', () => {
 
     expect(await screen.findByText('Writer')).toBeOnTheScreen();
     expect(screen.queryByText(author.code)).not.toBeOnTheScreen();
+  });
+
+  test('stays readable to the author of a log that is now private, without the box', async () => {
+    const author = await createTraveler();
+    const log = await createObservedLog(author);
+    await (await createTraveler()).createComment(log.id, 'Same here');
+    await author.sendRequest(`PATCH /logs/${log.id}`, { visibility: 'private' });
+
+    await renderLogAsAuthor(log, author);
+
+    expect(await screen.findByText('Same here')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(COMMENT_LABEL)).not.toBeOnTheScreen();
   });
 
   test('marks a hidden comment for its author', async () => {
@@ -139,16 +160,20 @@ describe('a new comment', () => {
     expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue('Same h');
   });
 
-  test('is stored once when it is sent again after a lost response', async () => {
-    const { author, log } = await renderSharedLog();
+  test('is stored once when it is sent again after a lost response and a restart', async () => {
+    const { author, log, device } = await renderSharedLog();
     proxy.dropResponses(CREATE_ROUTE);
     await postComment('Same here');
     await screen.findByRole('alert');
     proxy.clearFaults();
+    await restartApp(device);
+    await pressButton(/^Rain again/);
+    await waitForRealtimeConnection();
 
-    await pressButton('Send comment');
+    await pressButtons('Send comment', 'Back');
 
-    await screen.findByText('Same here');
+    await waitForNetworkIdle();
+    expect(getButton(/^Rain again.*1 comment$/)).toBeOnTheScreen();
     expect((await author.getLog(log.id)).commentCount).toBe(1);
   });
 

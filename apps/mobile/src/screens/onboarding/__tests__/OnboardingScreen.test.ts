@@ -158,7 +158,7 @@ describe('the location step', () => {
 
 test('a restart after onboarding opens Sky', async () => {
   const { device } = await beginAccount();
-  await pressButtons("I've saved it", 'Not now');
+  await pressButtons("I've saved it", 'Continue');
 
   await restartApp(device);
 

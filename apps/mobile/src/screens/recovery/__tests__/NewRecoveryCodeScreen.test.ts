@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { readSecrets, updateSecrets } from '../../../store/secrets';
 import { createSignedInDevice, dumpStorage, setOnline } from '../../../test-utils/devices';
 import { pressButton, pressButtons } from '../../../test-utils/interactions';
-import { proxy } from '../../../test-utils/network';
+import { proxy, waitForRequest } from '../../../test-utils/network';
 import { launchApp, renderFromTab, restartApp } from '../../../test-utils/renderApp';
 import { createTraveler, type TestTraveler } from '../../../test-utils/testTraveler';
 
@@ -57,6 +58,19 @@ test('stops prompting once the new code is confirmed', async () => {
   await restartApp(device);
 
   expect(await screen.findByText('The sky is quiet tonight.')).toBeOnTheScreen();
+});
+
+test("ignores Android's back button while the request is in flight", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderReplaceConfirmation();
+  proxy.holdRequests(REPLACE_ROUTE);
+  await pressButton('Replace');
+  await waitForRequest(REPLACE_ROUTE);
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByText('Your new recovery code')).toBeOnTheScreen();
 });
 
 test('keeps the old code while offline', async () => {

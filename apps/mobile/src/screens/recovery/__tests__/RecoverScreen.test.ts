@@ -6,6 +6,7 @@ import {
   enterText,
   findButton,
   getButton,
+  openTab,
   pressButton,
   pressButtons,
   queryButton,
@@ -14,8 +15,8 @@ import {
 import { proxy } from '../../../test-utils/network';
 import { launchApp, restartApp } from '../../../test-utils/renderApp';
 import { createTraveler, type TestTraveler } from '../../../test-utils/testTraveler';
-
 import { colors } from '../../../theme/colors';
+
 const WRONG_CODE = 'AAAA-BBBB-CCCC-DDDD';
 const LOCKED_BUTTON = /^Try again in \d+ s$/;
 
@@ -38,6 +39,7 @@ async function renderLockedRecoverScreen() {
 async function createReinstalledDevice(traveler: TestTraveler) {
   const device = await createSignedInDevice(traveler);
   device.storage.items.clear();
+  device.location.permission.status = 'denied';
   return device;
 }
 
@@ -48,7 +50,7 @@ test("restores the account's logs", async () => {
 
   await submitRecoveryCode(traveler.recoveryCode);
 
-  await pressButtons('Not now', 'Records');
+  await pressButtons('Continue', 'Records');
   expect(await screen.findByText('From the old phone')).toBeOnTheScreen();
 });
 
@@ -144,19 +146,23 @@ describe('after a reinstall', () => {
     const traveler = await createTraveler();
     await renderRecoverScreen(await createReinstalledDevice(traveler));
 
-    await pressButtons('Use the code on this phone', 'Not now', 'Traveler');
+    await pressButton('Use the code on this phone');
 
+    await screen.findByTestId('feed-list');
+    await openTab('Traveler');
     expect(screen.getByTestId('traveler-code')).toHaveTextContent(traveler.code);
   });
 
   test('still offers that code to someone who tapped Begin by mistake', async () => {
     const traveler = await createTraveler();
     await launchApp(await createReinstalledDevice(traveler));
-    await pressButtons('Begin', "I've saved it", 'Not now');
+    await pressButtons('Begin', "I've saved it");
     await pressButtons('Traveler', 'Recover another account', "I've saved it");
 
-    await pressButtons('Use the code on this phone', 'Not now', 'Traveler');
+    await pressButton('Use the code on this phone');
 
+    await screen.findByTestId('feed-list');
+    await openTab('Traveler');
     expect(screen.getByTestId('traveler-code')).toHaveTextContent(traveler.code);
   });
 

@@ -6,9 +6,9 @@ import { dumpStorage, suspendAndResumeApp } from '../../../test-utils/devices';
 import {
   enterText,
   findButton,
+  getButton,
   pressButton,
   pressButtons,
-  withinSheet,
 } from '../../../test-utils/interactions';
 import { proxy, waitForNetworkIdle, waitForPendingRequestCount } from '../../../test-utils/network';
 import { closeApp, renderFromTab, restartApp } from '../../../test-utils/renderApp';
@@ -92,13 +92,23 @@ test('erases them at the next launch when the app closed before the response', a
   await expectErasedDevice(device, traveler);
 });
 
+test('closes the sheet and shows progress before it signs out', async () => {
+  await renderFromTab('Traveler', 'Delete account');
+  proxy.holdRequests('DELETE /account');
+
+  await pressButton('Delete forever');
+
+  expect(screen.queryByTestId('bottom-sheet')).not.toBeOnTheScreen();
+  expect(getButton('Delete account')).toBeBusy();
+});
+
 test('keeps everything when the request fails', async () => {
   const { device } = await renderDeleteConfirmation();
   proxy.failRequests('DELETE /account');
 
   await pressButton('Delete forever');
 
-  expect(await withinSheet().findByText(/Moonline can't be reached/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Moonline can't be reached/)).toBeOnTheScreen();
   await closeApp();
   expect(dumpStorage(device)).toContain('A draft line');
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { dumpStorage } from '../../../test-utils/devices';
 import {
   enterText,
@@ -16,10 +17,11 @@ import {
   type TestTraveler,
 } from '../../../test-utils/testTraveler';
 
-async function switchAccount({ recoveryCode }: TestTraveler) {
+async function switchAccount(device: FakeServices, { recoveryCode }: TestTraveler) {
+  device.location.permission.status = 'denied';
   await pressButtons('Traveler', 'Recover another account', "I've saved it");
   await submitRecoveryCode(recoveryCode);
-  await pressButton('Not now');
+  await screen.findByTestId('feed-list');
 }
 
 test("first shows the current account's recovery code", async () => {
@@ -45,7 +47,7 @@ test("wipes the previous account's cached logs and images", async () => {
   const { device } = await renderTab('Records', { traveler });
   proxy.failRequests('GET /records/mine');
 
-  await switchAccount(otherTraveler);
+  await switchAccount(device, otherTraveler);
 
   await closeApp();
   expect(dumpStorage(device)).not.toContain(log.text);
@@ -53,14 +55,14 @@ test("wipes the previous account's cached logs and images", async () => {
 });
 
 test('a draft returns only with its own account', async () => {
-  const { traveler } = await renderTab('Write');
+  const { traveler, device } = await renderTab('Write');
   await enterText('Your line', 'Half a thought');
 
-  await switchAccount(await createTraveler());
+  await switchAccount(device, await createTraveler());
   await openTab('Write');
   expect(screen.getByLabelText('Your line')).toHaveDisplayValue('');
 
-  await switchAccount(traveler);
+  await switchAccount(device, traveler);
   await openTab('Write');
   expect(screen.getByLabelText('Your line')).toHaveDisplayValue('Half a thought');
 });

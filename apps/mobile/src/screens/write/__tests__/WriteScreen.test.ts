@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createSignedInDevice, dumpStorage, setLifecycleState } from '../../../test-utils/devices';
 import {
@@ -137,6 +138,15 @@ describe('the crisis offer', () => {
     expect(screen.getByText(CRISIS_OFFER)).toBeOnTheScreen();
     expect(getButton('Post')).toBeEnabled();
     expect(JSON.stringify(proxy.requests)).not.toContain('die');
+  });
+
+  test('is announced to screen readers', async () => {
+    await renderTab('Write');
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await enterText('Your line', 'I want to die');
+
+    expect(announce.mock.calls).toEqual([[expect.stringMatching(CRISIS_OFFER)]]);
   });
 
   test('stays dismissed while the traveler keeps typing', async () => {

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import type { Language } from '../src/moderation/ngramFeatures.ts';
+import type { Language } from '@moonline/domain';
+
 import { listCountryNames } from '../src/moderation/placeNames.ts';
 import { getCategory, sampleByHash, type Example } from './dataset.ts';
 

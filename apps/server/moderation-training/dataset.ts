@@ -2,9 +2,8 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { type Language, LANGUAGES } from '@moonline/domain';
 import { z } from 'zod';
-
-import { LANGUAGES, type Language } from '../src/moderation/ngramFeatures.ts';
 
 const exampleSchema = z.object({
   text: z.string(),

@@ -1,6 +1,6 @@
+import { type Language, LANGUAGES } from '@moonline/domain';
 import { RegExpMatcher, englishDataset, englishRecommendedTransformers } from 'obscenity';
 
-import { LANGUAGES, type Language } from '../src/moderation/ngramFeatures.ts';
 import { createTextModerator } from '../src/moderation/textModerator.ts';
 import { getPathArgument } from './commandLine.ts';
 import {

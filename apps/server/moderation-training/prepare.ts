@@ -1,7 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { LANGUAGES, type Language } from '../src/moderation/ngramFeatures.ts';
+import { type Language, LANGUAGES } from '@moonline/domain';
+
 import { getPathArgument } from './commandLine.ts';
 import { hashText, sampleByHash, type Example } from './dataset.ts';
 import { readEnglishSources } from './sources/englishSources.ts';

@@ -1,12 +1,9 @@
 import { writeFileSync } from 'node:fs';
 
+import { type Language, LANGUAGES } from '@moonline/domain';
+
 import { matchesAbuseRule } from '../src/moderation/abuseRules.ts';
-import {
-  LANGUAGES,
-  extractFeatures,
-  hasIdentityTerm,
-  type Language,
-} from '../src/moderation/ngramFeatures.ts';
+import { extractFeatures, hasIdentityTerm } from '../src/moderation/ngramFeatures.ts';
 import { preprocessText } from '../src/moderation/preprocessText.ts';
 import { scoreText } from '../src/moderation/scoreText.ts';
 import { decodeWeights, encodeWeights } from '../src/moderation/weightEncoding.ts';

@@ -1,4 +1,5 @@
-import { LANGUAGES } from './ngramFeatures.ts';
+import { LANGUAGES } from '@moonline/domain';
+
 import { scoreText } from './scoreText.ts';
 import { decodeWeights } from './weightEncoding.ts';
 import englishModel from './weights/en.json' with { type: 'json' };

@@ -1,7 +1,6 @@
-import { ENGLISH_IDENTITY, KOREAN_IDENTITY } from './targetTerms.ts';
+import type { Language } from '@moonline/domain';
 
-export const LANGUAGES = ['en', 'ko'] as const;
-export type Language = (typeof LANGUAGES)[number];
+import { ENGLISH_IDENTITY, KOREAN_IDENTITY } from './targetTerms.ts';
 
 export const FEATURE_COUNT = 2 ** 18;
 

@@ -1,6 +1,5 @@
+import { type Language, LANGUAGES } from '@moonline/domain';
 import { getCountries } from 'libphonenumber-js/max';
-
-import { LANGUAGES, type Language } from './ngramFeatures.ts';
 
 // Up to three words that do not start in lower case, a comma, and the candidate country.
 const REGION = /^(?:[^\s,a-z][^\s,]*(?: [^\s,a-z][^\s,]*){0,2}, )?(?<country>[^,]+)$/;

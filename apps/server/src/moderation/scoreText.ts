@@ -1,4 +1,6 @@
-import { extractFeatures, hasIdentityTerm, scoreFeatures, type Language } from './ngramFeatures.ts';
+import type { Language } from '@moonline/domain';
+
+import { extractFeatures, hasIdentityTerm, scoreFeatures } from './ngramFeatures.ts';
 import { HANGUL_WORD_END, HANGUL_WORD_START, joinAlternatives } from './patterns.ts';
 import { KOREAN_ADDRESSEE } from './targetTerms.ts';
 

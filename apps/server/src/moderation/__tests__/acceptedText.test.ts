@@ -1,6 +1,6 @@
+import { LANGUAGES } from '@moonline/domain';
 import { expect, test } from 'vitest';
 
-import { LANGUAGES } from '../ngramFeatures.ts';
 import { listCountryNames } from '../placeNames.ts';
 import { createTextModerator } from '../textModerator.ts';
 

@@ -15,4 +15,6 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
+  // Node keeps the source map in memory, and stack traces need only its positions.
+  sourcesContent: false,
 });

@@ -4,7 +4,7 @@ import type { Dependencies } from './dependencies.ts';
 import { ApiError } from './http/apiError.ts';
 import { limitBodySize } from './http/bodyLimit.ts';
 import { sendError } from './http/errorHandler.ts';
-import { logRequest } from './http/requestLogging.ts';
+import { traceRequest } from './http/requestTracing.ts';
 import type { AppEnv } from './http/router.ts';
 import { apiRoutes, openApiDocument } from './routes.ts';
 
@@ -15,12 +15,17 @@ export function createApp(
 ): Hono<AppEnv> {
   const initializeContext: MiddlewareHandler<AppEnv> = (context, next) => {
     context.set('dependencies', dependencies);
-    context.header('Cache-Control', 'no-store');
+    // A default that a handler can override. `context.header` would build a slow Headers object.
+    context.env.outgoing.setHeader('Cache-Control', 'no-store');
     return next();
   };
 
   const app = new Hono<AppEnv>();
-  app.use(...middleware, initializeContext, logRequest, limitBodySize);
+  app.use(...middleware, initializeContext);
+  if (dependencies.logger.isLevelEnabled('debug')) {
+    app.use(traceRequest);
+  }
+  app.use(limitBodySize);
   app.get('/openapi.json', (context) => context.json(openApiDocument));
   app.route('/', apiRoutes);
   app.notFound((context) =>

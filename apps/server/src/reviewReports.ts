@@ -24,6 +24,6 @@ await runCommand(async () => {
   const db = createDatabasePool(config.DATABASE_URL, logger);
   const photoStore = await openPhotoStore(config.MEDIA_DIRECTORY);
   const operator = values.operator ?? userInfo().username;
-  console.log(await runReviewCommand({ db, photoStore, logger }, operator, positionals));
+  console.log(await runReviewCommand({ db, photoStore }, operator, positionals));
   await db.$client.end();
 });

@@ -15,15 +15,16 @@ export function isFriendshipWith(travelerId: SQLWrapper): SQL {
   return sql`(least(${rowPair}) = least(${pair}) and greatest(${rowPair}) = greatest(${pair}))`;
 }
 
-function isFriend(travelerId: SQLWrapper): SQL {
-  return sql`exists (
-    select from ${friendships}
-    where ${isFriendshipWith(travelerId)} and ${friendships.status} = 'accepted'
-  )`;
-}
+export const viewerFriendIds = sql`(
+  select addressee_id from ${friendships}
+  where requester_id = ${viewerIdParameter} and status = 'accepted'
+  union all
+  select requester_id from ${friendships}
+  where addressee_id = ${viewerIdParameter} and status = 'accepted'
+)`;
 
 /** True unless the viewer blocks `travelerId` or is blocked by them. */
-export function isUnblocked(travelerId: SQLWrapper): SQL {
+function isUnblocked(travelerId: SQLWrapper): SQL {
   return sql`${travelerId} not in (
     select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerIdParameter}
     union all
@@ -61,7 +62,8 @@ end`;
 export const isLogAccessible = sql`(${logs.deletedAt} is null and (${isOwnLog} or (
   ${logs.hiddenAt} is null
   and (
-    ${logs.visibility} = 'public' or (${logs.visibility} = 'friends' and ${isFriend(logs.authorId)})
+    ${logs.visibility} = 'public'
+    or (${logs.visibility} = 'friends' and ${logs.authorId} in ${viewerFriendIds})
   )
   and ${isTravelerVisible(logs.authorId)}
   and ${isUnreported(logs.id, reports.logId)}
@@ -72,10 +74,19 @@ export const isVeiledForViewer = sql<boolean>`(${isLogVeiled} and not ${isOwnLog
 /** The viewer has full access to the log. */
 export const isLogReadable = sql`(${isLogAccessible} and not ${isVeiledForViewer})`;
 
+function isBlocking(blockerId: SQLWrapper, blockedId: SQLWrapper): SQL {
+  return sql`(
+    select true from ${blocks}
+    where ${blocks.blockerId} = ${blockerId} and ${blocks.blockedId} = ${blockedId}
+  ) is not null`;
+}
+
 /** The viewer may read the comment, given that they may read its row of `logs`. */
 export const isCommentVisible = sql`(${comments.deletedAt} is null and (${isOwnComment} or (
   ${comments.hiddenAt} is null
   and (${isOwnLog} or not (${comments.isFriendsOnly} and ${logs.visibility} = 'public'))
   and ${isTravelerVisible(comments.authorId)}
+  and not ${isBlocking(logs.authorId, comments.authorId)}
+  and not ${isBlocking(comments.authorId, logs.authorId)}
   and ${isUnreported(comments.id, reports.commentId)}
 )))`;

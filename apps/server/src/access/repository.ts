@@ -16,7 +16,6 @@ export interface LogAccess {
 
 export interface CommentAccess {
   authorId: string;
-  logAuthorId: string;
 }
 
 const selectLogAccess = prepareStatement('selectLogAccess', (db) =>
@@ -37,7 +36,7 @@ export async function findLogAccess(
 
 const selectCommentAccess = prepareStatement('selectCommentAccess', (db) =>
   db
-    .select({ authorId: comments.authorId, logAuthorId: logs.authorId })
+    .select({ authorId: comments.authorId })
     .from(comments)
     .innerJoin(logs, eq(logs.id, comments.logId))
     .where(and(eq(comments.id, sql.placeholder('commentId')), isLogReadable, isCommentVisible)),

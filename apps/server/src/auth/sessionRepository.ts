@@ -1,26 +1,28 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
+import { batchCalls } from '../db/batching.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
 import { sessions, travelers } from '../db/schema.ts';
 import type { Viewer } from './viewer.ts';
 
-const selectViewer = prepareStatement('selectViewer', (db) =>
+const selectViewers = prepareStatement('selectViewers', (db) =>
   db
     .select({
       id: travelers.id,
       code: travelers.code,
       sessionId: sessions.id,
       isBanned: sql<boolean>`${travelers.bannedAt} is not null`,
+      tokenHash: sessions.tokenHash,
     })
     .from(sessions)
     .innerJoin(travelers, eq(travelers.id, sessions.travelerId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`),
 );
 
-export async function findViewer(db: Database, tokenHash: string): Promise<Viewer | undefined> {
-  const [viewer] = await selectViewer(db, { tokenHash });
-  return viewer;
-}
+export const findViewer = batchCalls<string, Viewer | undefined>(async (db, tokenHashes) => {
+  const rows = await selectViewers(db, { tokenHashes });
+  return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+});
 
 export async function insertSession(
   db: Database,

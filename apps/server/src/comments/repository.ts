@@ -15,6 +15,12 @@ import type { Comment } from './schemas.ts';
 
 type CommentRow = typeof comments.$inferSelect;
 
+interface CommentReferences {
+  authorId: string;
+  logId: string;
+  logAuthorId: string;
+}
+
 const keyset = defineKeyset(comments.createdAt, comments.id, 'ascending');
 const isRequestedComment = eq(comments.id, sql.placeholder('commentId'));
 const isLogAuthor = sql<boolean>`(${comments.authorId} = ${logs.authorId})`;
@@ -72,8 +78,9 @@ export async function findComment(
 
 const selectCommentReferences = prepareStatement('selectCommentReferences', (db) =>
   db
-    .select({ authorId: comments.authorId, logId: comments.logId })
+    .select({ authorId: comments.authorId, logId: comments.logId, logAuthorId: logs.authorId })
     .from(comments)
+    .innerJoin(logs, eq(logs.id, comments.logId))
     .where(isRequestedComment),
 );
 
@@ -81,7 +88,7 @@ const selectCommentReferences = prepareStatement('selectCommentReferences', (db)
 export async function findCommentReferences(
   db: Database,
   commentId: string,
-): Promise<Pick<CommentRow, 'authorId' | 'logId'> | undefined> {
+): Promise<CommentReferences | undefined> {
   const [references] = await selectCommentReferences(db, { commentId });
   return references;
 }

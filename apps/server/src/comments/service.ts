@@ -22,6 +22,11 @@ import {
 } from './repository.ts';
 import type { Comment, CreateCommentRequest } from './schemas.ts';
 
+interface CreateCommentResult {
+  comment: Comment;
+  isCreated: boolean;
+}
+
 export async function listComments(
   db: Database,
   viewerId: string,
@@ -44,20 +49,6 @@ function assertCommentsOpen({ id, state, visibility }: Log): void {
   }
 }
 
-/** Returns whether the viewer has already sent this comment. Throws if another has its id. */
-async function checkReplay(
-  db: Database,
-  viewerId: string,
-  logId: string,
-  commentId: string,
-): Promise<boolean> {
-  const existing = await findCommentReferences(db, commentId);
-  if (existing && (existing.authorId !== viewerId || existing.logId !== logId.toLowerCase())) {
-    throw new ApiError('id_conflict', `id ${commentId} is already in use`);
-  }
-  return existing !== undefined;
-}
-
 /** Stores a validated comment together with the notification for the log's author. */
 export async function storeComment(
   transaction: Database,
@@ -69,8 +60,6 @@ export async function storeComment(
   assertCommentsOpen(log);
   const isFriendsOnly = log.visibility === 'friends';
   if (!(await insertComment(transaction, viewerId, { id, logId, text, isFriendsOnly }))) {
-    // A simultaneous request with the same id was stored first.
-    await checkReplay(transaction, viewerId, logId, id);
     return { isCreated: false };
   }
   if (log.isViewerAuthor) {
@@ -90,15 +79,28 @@ async function getComment(db: Database, viewerId: string, commentId: string): Pr
   return requireFound(await findComment(db, viewerId, commentId), 'comment');
 }
 
+async function getReplayResult(
+  db: Database,
+  viewerId: string,
+  logId: string,
+  commentId: string,
+): Promise<CreateCommentResult> {
+  const existing = await findCommentReferences(db, commentId);
+  if (existing?.authorId !== viewerId || existing.logId !== logId.toLowerCase()) {
+    throw new ApiError('id_conflict', `id ${commentId} is already in use`);
+  }
+  return { comment: await getComment(db, viewerId, commentId), isCreated: false };
+}
+
 export async function createComment(
   dependencies: Dependencies,
   viewer: Viewer,
   logId: string,
   request: CreateCommentRequest,
-): Promise<{ comment: Comment; isCreated: boolean }> {
+): Promise<CreateCommentResult> {
   const { db, rateLimiter, textModerator } = dependencies;
-  if (await checkReplay(db, viewer.id, logId, request.id)) {
-    return { comment: await getComment(db, viewer.id, request.id), isCreated: false };
+  if (await findCommentReferences(db, request.id)) {
+    return getReplayResult(db, viewer.id, logId, request.id);
   }
   assertNotBanned(viewer);
   const text = validateText('text', request.text, TEXT_LIMITS.comment);
@@ -108,6 +110,10 @@ export async function createComment(
   const { isCreated, delivery } = await runTransaction(db, (transaction) =>
     storeComment(transaction, viewer.id, logId, { id: request.id, text }),
   );
+  if (!isCreated) {
+    // A simultaneous request with the same id was stored first.
+    return getReplayResult(db, viewer.id, logId, request.id);
+  }
   if (delivery) {
     await deliverNotification(dependencies, delivery);
   }
@@ -119,15 +125,14 @@ export async function deleteComment(
   viewerId: string,
   commentId: string,
 ): Promise<void> {
-  const { authorId } = requireFound(await findCommentReferences(db, commentId), 'comment');
-  if (authorId !== viewerId) {
-    const { logAuthorId } = await getVisibleComment(db, viewerId, commentId);
-    if (logAuthorId !== viewerId) {
-      throw new ApiError(
-        'forbidden',
-        `commentId ${commentId} can be deleted only by its author or by the log's author`,
-      );
-    }
+  const comment = requireFound(await findCommentReferences(db, commentId), 'comment');
+  if (comment.authorId !== viewerId && comment.logAuthorId !== viewerId) {
+    // A comment that the viewer cannot see must answer 404, not 403.
+    await getVisibleComment(db, viewerId, commentId);
+    throw new ApiError(
+      'forbidden',
+      `commentId ${commentId} can be deleted only by its author or by the log's author`,
+    );
   }
   if (!(await eraseComment(db, commentId))) {
     throw createNotFoundError('comment');

@@ -13,13 +13,14 @@ const SESSION_SETTINGS = [
   'random_page_cost=1.1',
   'timezone=UTC',
 ];
+export const SESSION_OPTIONS = SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' ');
 
 export function createPool(databaseUrl: string, logger: Logger, poolSize?: number): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: poolSize,
     application_name: 'moonline',
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+    options: SESSION_OPTIONS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     idleTimeoutMillis: 300_000,
@@ -47,6 +48,8 @@ export async function runWithConnection<Result>(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
+  // A lost connection also fails the query in progress or the next one, which reports it.
+  client.on('error', () => undefined);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     const address = `${client.host}:${client.port}`;
     const reason = error.message || error.code;

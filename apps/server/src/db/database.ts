@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { Pool, PoolClient } from 'pg';
 import type { Logger } from 'pino';
@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 import { createPool } from './connection.ts';
 import { DEADLOCK_DETECTED, DriverError, getSqlState, isDatabaseUnavailable } from './errors.ts';
 
-const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+export const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
 /** The pool, or the connection of an open transaction. */
@@ -19,7 +19,7 @@ interface Preparable<Result> {
   prepare(name: string): { execute(values?: PlaceholderValues): Promise<Result> };
 }
 
-function memoizeByKey<Key extends object, Value>(
+export function memoizeByKey<Key extends object, Value>(
   createValue: (key: Key) => Value,
 ): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();
@@ -111,12 +111,4 @@ export async function acquireTransactionLock(
   lockName: string,
 ): Promise<void> {
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
-}
-
-/**
- * Turns `expression` into a selectable column. Without the nesting, Drizzle would drop table names
- * from it in a single-table query, which changes the meaning of a correlated subquery.
- */
-export function nameExpression<Value>(alias: string, expression: SQL<Value>): SQL.Aliased<Value> {
-  return sql<Value>`(${expression})`.as(alias);
 }

@@ -1,5 +1,5 @@
 import type { Account } from '../account/schemas.ts';
-import type { OwnLog } from './repository.ts';
+import type { ExportedLog } from './repository.ts';
 
 /** Increase it when a field is removed or changes its meaning; see docs/export-format.md. */
 const FORMAT_VERSION = 1;
@@ -8,7 +8,7 @@ export function getPhotoEntryName(photoId: string): string {
   return `photos/${photoId}.jpg`;
 }
 
-function serializeLog(log: OwnLog): string {
+function serializeLog(log: ExportedLog): string {
   return JSON.stringify({
     id: log.id,
     text: log.text,
@@ -33,7 +33,7 @@ function serializeLog(log: OwnLog): string {
 /** Yields the pieces of one JSON document, with one log on each line. */
 export async function* generateJson(
   { code, nickname, language, createdAt }: Account,
-  logs: AsyncIterable<OwnLog>,
+  logs: AsyncIterable<ExportedLog>,
 ): AsyncGenerator<string> {
   yield `{
   "formatVersion": ${FORMAT_VERSION},

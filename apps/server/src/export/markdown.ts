@@ -2,7 +2,7 @@ import { type Language, type MoonPhase, UNKNOWN_REGION, type Visibility } from '
 
 import type { Account } from '../account/schemas.ts';
 import { getPhotoEntryName } from './json.ts';
-import type { OwnLog } from './repository.ts';
+import type { ExportedLog } from './repository.ts';
 
 type Labels = Record<MoonPhase | Visibility | 'firstObserver', string>;
 
@@ -45,11 +45,11 @@ function escapeMarkdown(text: string): string {
   return text.replace(INLINE_SYNTAX, '\\$&').replace(LIST_MARKER, '\\$&');
 }
 
-function formatLocalTime({ writtenAt, utcOffsetMinutes }: OwnLog): string {
+function formatLocalTime({ writtenAt, utcOffsetMinutes }: ExportedLog): string {
   return new Date(writtenAt.getTime() + utcOffsetMinutes * 60_000).toISOString().slice(11, 16);
 }
 
-function formatLog(log: OwnLog, labels: Labels): string {
+function formatLog(log: ExportedLog, labels: Labels): string {
   const details = [
     labels[log.moonPhase],
     log.region !== UNKNOWN_REGION && escapeMarkdown(log.region),
@@ -70,7 +70,7 @@ function formatLog(log: OwnLog, labels: Labels): string {
 /** Yields the pieces of one Markdown document, with labels in the account's language. */
 export async function* generateMarkdown(
   account: Account,
-  logs: AsyncIterable<OwnLog>,
+  logs: AsyncIterable<ExportedLog>,
 ): AsyncGenerator<string> {
   yield `# Moonline · ${account.code}\n`;
   for await (const log of logs) {

@@ -9,7 +9,7 @@ import type { Log } from '../logs/schemas.ts';
 
 const BATCH_SIZE = 200;
 
-export interface OwnLog extends Log {
+export interface ExportedLog extends Log {
   utcOffsetMinutes: number;
   writtenDate: string;
   photoId: string | null;
@@ -17,7 +17,7 @@ export interface OwnLog extends Log {
 
 const keyset = defineKeyset(logs.writtenAt, logs.id, 'ascending');
 
-const selectOwnLogBatch = prepareStatement('selectOwnLogBatch', (db) =>
+const selectExportedLogs = prepareStatement('selectExportedLogs', (db) =>
   db
     .select({
       ...logColumns,
@@ -33,11 +33,14 @@ const selectOwnLogBatch = prepareStatement('selectOwnLogBatch', (db) =>
 );
 
 /** Yields the viewer's logs, oldest first. It holds no connection while the consumer is slow. */
-export async function* iterateOwnLogs(db: Database, viewerId: string): AsyncGenerator<OwnLog> {
+export async function* iterateExportedLogs(
+  db: Database,
+  viewerId: string,
+): AsyncGenerator<ExportedLog> {
   let cursor: string | undefined;
   do {
     const query = { cursor, limit: BATCH_SIZE };
-    const rows = await selectOwnLogBatch(db, { viewerId, ...keyset.getValues(query) });
+    const rows = await selectExportedLogs(db, { viewerId, ...keyset.getValues(query) });
     const page = createPage(rows, query);
     yield* page.items;
     cursor = page.nextCursor ?? undefined;

@@ -3,7 +3,7 @@ import { getAccount } from '../account/service.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { generateJson, getPhotoEntryName } from './json.ts';
 import { generateMarkdown } from './markdown.ts';
-import { iterateOwnLogs } from './repository.ts';
+import { iterateExportedLogs } from './repository.ts';
 import { createZipStream, type ZipArchive } from './zipStream.ts';
 
 async function addEntries(
@@ -11,11 +11,14 @@ async function addEntries(
   traveler: Traveler,
   archive: ZipArchive,
 ): Promise<void> {
-  await archive.addText('logs.json', generateJson(traveler, iterateOwnLogs(db, traveler.id)));
-  await archive.addText('logs.md', generateMarkdown(traveler, iterateOwnLogs(db, traveler.id)));
+  await archive.addText('logs.json', generateJson(traveler, iterateExportedLogs(db, traveler.id)));
+  await archive.addText(
+    'logs.md',
+    generateMarkdown(traveler, iterateExportedLogs(db, traveler.id)),
+  );
 
   const missingPhotoLines: string[] = [];
-  for await (const { photoId } of iterateOwnLogs(db, traveler.id)) {
+  for await (const { photoId } of iterateExportedLogs(db, traveler.id)) {
     if (photoId) {
       const bytes = await photoStore.readPhoto(photoId);
       if (bytes) {

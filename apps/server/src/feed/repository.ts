@@ -1,10 +1,10 @@
 import type { MoonPhase } from '@moonline/domain';
 import { and, sql } from 'drizzle-orm';
 
-import { isLogAccessible, isLogVeiled, isOwnLog, viewerIdParameter } from '../access/conditions.ts';
+import { isLogAccessible, isLogVeiled, isOwnLog, viewerFriendIds } from '../access/conditions.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
 import { createPage, defineKeyset, rowLimit } from '../db/pagination.ts';
-import { friendships, logs } from '../db/schema.ts';
+import { logs } from '../db/schema.ts';
 import type { Page, PageQuery } from '../http/schemas.ts';
 import { logColumns } from '../logs/columns.ts';
 import type { VeiledLog } from '../logs/schemas.ts';
@@ -26,16 +26,10 @@ const pageLogIds = sql`
     where ${isInPublicFeed} and ${keyset.isAfterCursor}
     order by published_at desc, id desc
     limit ${rowLimit}
-  ), friends as (
-    select addressee_id as friend_id from ${friendships}
-    where requester_id = ${viewerIdParameter} and status = 'accepted'
-    union all
-    select requester_id from ${friendships}
-    where addressee_id = ${viewerIdParameter} and status = 'accepted'
   ), candidates as (
     select * from public_page
     union all
-    select friend_page.* from friends, lateral (
+    select friend_page.* from ${viewerFriendIds} as friends (friend_id), lateral (
       select id, published_at from ${logs}
       where author_id = friend_id and visibility = 'friends' and ${isListed}
         and ${keyset.isAfterCursor}

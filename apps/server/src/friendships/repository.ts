@@ -1,6 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { isFriendshipWith, viewerIdParameter } from '../access/conditions.ts';
+import { nestExpression } from '../db/columns.ts';
 import { acquireTransactionLock, type Database, prepareStatement } from '../db/database.ts';
 import { createPage, defineKeyset, rowLimit } from '../db/pagination.ts';
 import { friendships, travelers } from '../db/schema.ts';
@@ -12,18 +13,24 @@ const isRequestedPair = isFriendshipWith(sql.placeholder('otherId'));
 const isOutgoing = eq(friendships.requesterId, viewerIdParameter);
 const isIncoming = eq(friendships.addresseeId, viewerIdParameter);
 
-const isOtherTraveler = sql`${travelers.id} = case when ${isOutgoing}
-  then ${friendships.addresseeId} else ${friendships.requesterId}
-end`;
+/** Unlike a join, a subquery runs only for the rows of the page. */
+function selectFromOtherTraveler<Value>(column: SQLWrapper): SQL<Value> {
+  return sql`(
+    select ${column} from ${travelers} where ${travelers.id} = case when ${isOutgoing}
+      then ${friendships.addresseeId} else ${friendships.requesterId}
+    end
+  )`;
+}
 
 // Omits declined requests, and pending requests from a banned traveler.
 const isVisible = sql`${friendships.status} <> 'declined' and (${isOutgoing} or (
-  ${isIncoming} and (${friendships.status} = 'accepted' or ${travelers.bannedAt} is null)
+  ${isIncoming}
+  and (${friendships.status} = 'accepted' or ${selectFromOtherTraveler(travelers.bannedAt)} is null)
 ))`;
 
 const friendshipColumns = {
   id: friendships.id,
-  code: travelers.code,
+  code: nestExpression(selectFromOtherTraveler<string>(travelers.code)),
   status: sql<Friendship['status']>`${friendships.status}`,
   direction: sql<Friendship['direction']>`case when ${isOutgoing}
     then 'outgoing' else 'incoming'
@@ -36,7 +43,6 @@ const selectFriendships = prepareStatement('selectFriendships', (db) =>
   db
     .select({ ...friendshipColumns, sortTime: friendships.createdAt })
     .from(friendships)
-    .innerJoin(travelers, isOtherTraveler)
     .where(
       and(
         isVisible,
@@ -59,11 +65,7 @@ export async function listFriendships(
 }
 
 const selectFriendshipWith = prepareStatement('selectFriendshipWith', (db) =>
-  db
-    .select(friendshipColumns)
-    .from(friendships)
-    .innerJoin(travelers, isOtherTraveler)
-    .where(and(isRequestedPair, isVisible)),
+  db.select(friendshipColumns).from(friendships).where(and(isRequestedPair, isVisible)),
 );
 
 export async function findFriendshipWith(
@@ -79,7 +81,6 @@ const selectFriendship = prepareStatement('selectFriendship', (db) =>
   db
     .select(friendshipColumns)
     .from(friendships)
-    .innerJoin(travelers, isOtherTraveler)
     .where(and(eq(friendships.id, sql.placeholder('friendshipId')), isVisible)),
 );
 

@@ -6,6 +6,7 @@ import type { Dependencies } from '../dependencies.ts';
 import { ApiError, createNotFoundError, requireFound } from '../http/apiError.ts';
 import type { NotificationDelivery } from '../notifications/columns.ts';
 import {
+  deleteFriendRequestNotifications,
   hasRecentFriendRequestNotification,
   insertNotification,
 } from '../notifications/repository.ts';
@@ -59,6 +60,7 @@ export async function storeFriendRequest(
   if (await hasRecentFriendRequestNotification(transaction, [viewerId, otherId])) {
     return { isCreated: true };
   }
+  await deleteFriendRequestNotifications(transaction, [viewerId, otherId]);
   const delivery = await insertNotification(transaction, {
     kind: 'friend_request',
     recipientId: otherId,
@@ -90,7 +92,7 @@ export async function createFriendship(
   return { friendship, isCreated };
 }
 
-async function answerFriendRequest(
+async function resolveFriendRequest(
   db: Database,
   viewerId: string,
   friendshipId: string,
@@ -126,7 +128,7 @@ export async function acceptFriendship(
   friendshipId: string,
 ): Promise<void> {
   assertNotBanned(viewer);
-  await answerFriendRequest(db, viewer.id, friendshipId, 'accepted');
+  await resolveFriendRequest(db, viewer.id, friendshipId, 'accepted');
 }
 
 export async function declineFriendship(
@@ -134,7 +136,7 @@ export async function declineFriendship(
   viewerId: string,
   friendshipId: string,
 ): Promise<void> {
-  await answerFriendRequest(db, viewerId, friendshipId, 'declined');
+  await resolveFriendRequest(db, viewerId, friendshipId, 'declined');
 }
 
 export async function deleteFriendship(

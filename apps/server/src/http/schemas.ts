@@ -20,8 +20,8 @@ export const TimeSchema = z.date();
 
 /** Refuses years that ISO 8601 allows but no device clock produces, such as 0000. */
 export const inputYearCheck = z.refine<string>(
-  (value) => Number.parseInt(value, 10) >= MIN_INPUT_YEAR,
-  `year must be ${MIN_INPUT_YEAR} or later`,
+  (value) => new Date(value).getUTCFullYear() >= MIN_INPUT_YEAR,
+  `the UTC year must be ${MIN_INPUT_YEAR} or later`,
 );
 export const InputTimeSchema = z.iso.datetime({ offset: true }).check(inputYearCheck);
 

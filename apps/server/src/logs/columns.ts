@@ -7,7 +7,7 @@ import {
   logState,
   viewerIdParameter,
 } from '../access/conditions.ts';
-import { nameExpression } from '../db/database.ts';
+import { nestExpression } from '../db/columns.ts';
 import { comments, likes, logs, saves, travelers } from '../db/schema.ts';
 import { PHOTO_URL_PREFIX } from '../media/photoUrl.ts';
 
@@ -49,26 +49,26 @@ export const isRequestedLog = eq(logs.id, sql.placeholder('logId'));
 /** The fields of a Log as the viewer sees them. `applyVeil` uses `isVeiledForViewer`. */
 export const logColumns = {
   id: logs.id,
-  state: nameExpression('state', logState),
+  state: nestExpression(logState),
   visibility: logs.visibility,
   text: logs.text,
   moonPhase: logs.moonPhase,
   moonAge: logs.moonAge,
   region: logs.region,
-  photoUrl: nameExpression('photo_url', photoUrl),
+  photoUrl: nestExpression(photoUrl),
   photoDescription: logs.photoDescription,
   photoAspectRatio: logs.photoAspectRatio,
   musicUrl: logs.musicUrl,
   writtenAt: logs.writtenAt,
-  utcOffsetMinutes: nameExpression('visible_utc_offset_minutes', utcOffsetMinutes),
-  isViewerAuthor: nameExpression('is_viewer_author', isOwnLog),
-  isTextEditable: nameExpression('is_text_editable', isTextEditable),
-  authorCode: nameExpression('author_code', authorCode),
+  utcOffsetMinutes: nestExpression(utcOffsetMinutes),
+  isViewerAuthor: nestExpression(isOwnLog),
+  isTextEditable: nestExpression(isTextEditable),
+  authorCode: nestExpression(authorCode),
   firstObserverCode: logs.firstObserverCode,
   observedAt: logs.observedAt,
   likeCount: logs.likeCount,
-  commentCount: nameExpression('visible_comment_count', commentCount),
-  isLiked: nameExpression('is_liked', hasViewerRow(likes)),
-  isSaved: nameExpression('is_saved', hasViewerRow(saves)),
-  isVeiledForViewer: nameExpression('is_veiled_for_viewer', isVeiledForViewer),
+  commentCount: nestExpression(commentCount),
+  isLiked: nestExpression(hasViewerRow(likes)),
+  isSaved: nestExpression(hasViewerRow(saves)),
+  isVeiledForViewer: nestExpression(isVeiledForViewer),
 };

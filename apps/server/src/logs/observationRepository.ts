@@ -2,6 +2,7 @@ import { and, sql } from 'drizzle-orm';
 
 import { isLogAccessible, isVeiledForViewer, viewerIdParameter } from '../access/conditions.ts';
 import type { Viewer } from '../auth/viewer.ts';
+import { aliasExpressions } from '../db/columns.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
 import { logs, notifications } from '../db/schema.ts';
 import { deliveryColumns, type NotificationDelivery } from '../notifications/columns.ts';
@@ -18,7 +19,7 @@ const observeAndNotify = prepareStatement('observeAndNotify', (db) => {
         firstObserverCode: sql`${sql.placeholder('viewerCode')}`,
       })
       .where(and(isRequestedLog, isVeiledForViewer, isLogAccessible))
-      .returning({ ...logColumns, authorId: logs.authorId }),
+      .returning({ ...aliasExpressions(logColumns), authorId: logs.authorId }),
   );
   const newNotification = db
     .select({
@@ -34,7 +35,9 @@ const observeAndNotify = prepareStatement('observeAndNotify', (db) => {
     .from(log);
   const delivery = db
     .$with('delivery')
-    .as(db.insert(notifications).select(newNotification).returning(deliveryColumns));
+    .as(
+      db.insert(notifications).select(newNotification).returning(aliasExpressions(deliveryColumns)),
+    );
   return db.with(log, delivery).select().from(log).crossJoin(delivery);
 });
 

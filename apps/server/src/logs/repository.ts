@@ -1,9 +1,11 @@
 import { foldSearchText, getMoonAge, getMoonPhase, getWrittenDate } from '@moonline/domain';
-import { and, eq, exists, sql } from 'drizzle-orm';
+import { and, eq, exists, isNull, sql } from 'drizzle-orm';
 
 import { isLogAccessible, viewerIdParameter } from '../access/conditions.ts';
+import { batchCalls } from '../db/batching.ts';
+import { aliasExpressions } from '../db/columns.ts';
 import { type Database, getOnlyRow, prepareStatement } from '../db/database.ts';
-import { logs, photos, travelers } from '../db/schema.ts';
+import { comments, logs, photos, travelers } from '../db/schema.ts';
 import { isRequestedLog, logColumns } from './columns.ts';
 import type { Log } from './schemas.ts';
 import type { AccessibleLog } from './veil.ts';
@@ -68,7 +70,7 @@ const insertAndCountLog = prepareStatement('insertAndCountLog', (db) => {
         writtenDate: sql.placeholder('writtenDate'),
       })
       .onConflictDoNothing()
-      .returning(logColumns),
+      .returning(aliasExpressions(logColumns)),
   );
   const counted = db.$with('counted').as(
     db
@@ -99,15 +101,18 @@ export async function insertLog(
   return insertedLog;
 }
 
-const selectLogAuthorId = prepareStatement('selectLogAuthorId', (db) =>
-  db.select({ authorId: logs.authorId }).from(logs).where(isRequestedLog),
+const selectLogAuthorIds = prepareStatement('selectLogAuthorIds', (db) =>
+  db
+    .select({ id: logs.id, authorId: logs.authorId })
+    .from(logs)
+    .where(sql`${logs.id} = any(${sql.placeholder('logIds')})`),
 );
 
 /** Ignores the access rule, and finds deleted logs too. */
-export async function findLogAuthorId(db: Database, logId: string): Promise<string | undefined> {
-  const [log] = await selectLogAuthorId(db, { logId });
-  return log?.authorId;
-}
+export const findLogAuthorId = batchCalls<string, string | undefined>(async (db, logIds) => {
+  const rows = await selectLogAuthorIds(db, { logIds });
+  return logIds.map((logId) => rows.find((row) => row.id === logId.toLowerCase())?.authorId);
+});
 
 export async function updateLogFields(
   db: Database,
@@ -131,7 +136,7 @@ export async function updateLogFields(
   return getOnlyRow(rows);
 }
 
-/** Erases the log's content and keeps its row. Returns the ids of the photos to remove. */
+/** Erases the log and its comments, keeping their rows. Returns the ids of the photos to remove. */
 export async function eraseLog(transaction: Database, logId: string): Promise<string[]> {
   const [log] = await transaction
     .select({ photoId: logs.photoId })
@@ -149,8 +154,13 @@ export async function eraseLog(transaction: Database, logId: string): Promise<st
       photoId: null,
       photoDescription: null,
       photoAspectRatio: null,
+      commentCount: 0,
     })
     .where(eq(logs.id, logId));
+  await transaction
+    .update(comments)
+    .set({ text: '', deletedAt: sql`now()` })
+    .where(and(eq(comments.logId, logId), isNull(comments.deletedAt)));
   if (!log?.photoId) {
     return [];
   }

@@ -1,11 +1,11 @@
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { ApiError } from '../http/apiError.ts';
 
 export interface PhotoStore {
   getPath(photoId: string): string;
-  /** Atomic: the photo's path holds the complete file or nothing. */
+  /** Atomic and durable: the photo's path holds the complete file or nothing. */
   writePhoto(photoId: string, bytes: Uint8Array): Promise<void>;
   /** Returns undefined if the file does not exist. */
   readPhoto(photoId: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
@@ -15,6 +15,15 @@ export interface PhotoStore {
 
 function createUnavailableError(cause: unknown): ApiError {
   return new ApiError('media_unavailable', 'the photo store is unavailable', { cause });
+}
+
+/** Makes a rename in `directory` survive a power failure. */
+async function syncDirectory(directory: string): Promise<void> {
+  // Windows cannot sync a directory.
+  if (process.platform !== 'win32') {
+    const handle = await open(directory);
+    await handle.sync().finally(() => handle.close());
+  }
 }
 
 export async function openPhotoStore(directory: string): Promise<PhotoStore> {
@@ -28,6 +37,7 @@ export async function openPhotoStore(directory: string): Promise<PhotoStore> {
       try {
         await writeFile(getTemporaryPath(photoId), bytes, { flush: true, mode: 0o640 });
         await rename(getTemporaryPath(photoId), getPath(photoId));
+        await syncDirectory(directory);
       } catch (error) {
         throw createUnavailableError(error);
       }

@@ -3,6 +3,7 @@ import { createRouter, sendJson } from '../http/router.ts';
 import { IdParamsSchema } from '../http/schemas.ts';
 import { UploadedPhotoSchema, UploadPhotoRequestSchema } from './schemas.ts';
 import { getPhoto, uploadPhoto } from './service.ts';
+import { queueUpload } from './uploadQueue.ts';
 
 export const mediaRoutes = createRouter();
 
@@ -11,6 +12,7 @@ mediaRoutes.openapi(
     operationId: 'uploadPhoto',
     method: 'post',
     path: '/media',
+    middleware: queueUpload,
     request: {
       body: {
         required: true,

@@ -7,7 +7,7 @@ import {
   isTravelerVisible,
   viewerIdParameter,
 } from '../access/conditions.ts';
-import { nameExpression } from '../db/database.ts';
+import { nestExpression } from '../db/columns.ts';
 import { comments, friendships, logs, notifications, sessions, travelers } from '../db/schema.ts';
 import type { Notification } from './schemas.ts';
 
@@ -31,9 +31,9 @@ const recipientSessionIds = sql<string[]>`array(
 export const notificationColumns = {
   id: notifications.id,
   kind: notifications.kind,
-  actorCode: nameExpression('actor_code', actorCode),
+  actorCode: nestExpression(actorCode),
   logId: notifications.logId,
-  logExcerpt: nameExpression('log_excerpt', logExcerpt),
+  logExcerpt: nestExpression(logExcerpt),
   isRead: notifications.isRead,
   createdAt: notifications.createdAt,
 };
@@ -41,7 +41,7 @@ export const notificationColumns = {
 export const deliveryColumns = {
   ...notificationColumns,
   recipientId: notifications.recipientId,
-  recipientSessionIds: nameExpression('recipient_session_ids', recipientSessionIds),
+  recipientSessionIds: nestExpression(recipientSessionIds),
 };
 
 const isRequestVisible = sql`

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, not, type SQL, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow, prepareStatement } from '../db/database.ts';
 import { createPage, defineKeyset, rowLimit } from '../db/pagination.ts';
@@ -53,6 +53,21 @@ export async function insertNotification(
   return getOnlyRow(await insertNotificationRow(transaction, notification));
 }
 
+function isFriendRequestBetween(travelerIds: [string, string]): SQL | undefined {
+  return and(
+    eq(notifications.kind, 'friend_request'),
+    inArray(notifications.actorId, travelerIds),
+    inArray(notifications.recipientId, travelerIds),
+  );
+}
+
+export async function deleteFriendRequestNotifications(
+  db: Database,
+  travelerIds: [string, string],
+): Promise<void> {
+  await db.delete(notifications).where(isFriendRequestBetween(travelerIds));
+}
+
 /** Returns whether either traveler was notified of the other's request within the last day. */
 export async function hasRecentFriendRequestNotification(
   db: Database,
@@ -61,9 +76,7 @@ export async function hasRecentFriendRequestNotification(
   const notificationCount = await db.$count(
     notifications,
     and(
-      eq(notifications.kind, 'friend_request'),
-      inArray(notifications.actorId, travelerIds),
-      inArray(notifications.recipientId, travelerIds),
+      isFriendRequestBetween(travelerIds),
       gt(notifications.createdAt, sql`now() - interval '1 day'`),
     ),
   );

@@ -21,6 +21,6 @@ export function createQueuePushGateway(db: Database): PushGateway {
   return {
     register: (token, viewer) => upsertPushDevice(db, viewer.sessionId, token),
     unregister: (viewer) => deletePushDevice(db, viewer.sessionId),
-    send: (travelerId, _kind, payload) => enqueuePushMessages(db, travelerId, payload.id),
+    send: (_travelerId, _kind, payload) => enqueuePushMessages(db, payload.id),
   };
 }

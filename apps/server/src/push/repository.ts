@@ -1,6 +1,7 @@
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 
 import type { Viewer } from '../auth/viewer.ts';
+import { batchCalls } from '../db/batching.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
 import { notifications, pushDevices, pushMessages, sessions } from '../db/schema.ts';
 import { isNotificationVisible, notificationColumns } from '../notifications/columns.ts';
@@ -27,31 +28,23 @@ const insertPushMessages = prepareStatement('insertPushMessages', (db) =>
     db
       .select({
         sessionId: pushDevices.sessionId,
-        notificationId: sql`${sql.placeholder('notificationId')}::uuid`.as('notification_id'),
+        notificationId: notifications.id,
         createdAt: sql`now()`.as('created_at'),
       })
-      .from(pushDevices)
-      .where(
-        inArray(
-          pushDevices.sessionId,
-          db
-            .select({ id: sessions.id })
-            .from(sessions)
-            .where(eq(sessions.travelerId, sql.placeholder('travelerId'))),
-        ),
-      )
-      // Skips a device that is being unregistered, which would fail the insert for all devices.
-      .for('key share'),
+      .from(notifications)
+      .innerJoin(sessions, eq(sessions.travelerId, notifications.recipientId))
+      .innerJoin(pushDevices, eq(pushDevices.sessionId, sessions.id))
+      .where(sql`${notifications.id} = any(${sql.placeholder('notificationIds')})`)
+      // Skips a device or a notification that is being deleted, which would fail the whole insert.
+      .for('key share', { of: [notifications, pushDevices], skipLocked: true }),
   ),
 );
 
-export async function enqueuePushMessages(
-  db: Database,
-  travelerId: string,
-  notificationId: string,
-): Promise<void> {
-  await insertPushMessages(db, { travelerId, notificationId });
-}
+/** Takes a notification's id, and queues a message for each device of its recipient. */
+export const enqueuePushMessages = batchCalls<string, undefined>(async (db, notificationIds) => {
+  await insertPushMessages(db, { notificationIds });
+  return notificationIds.map(() => undefined);
+});
 
 const deleteAndSelectPushMessages = prepareStatement('deleteAndSelectPushMessages', (db) => {
   const dequeued = db.$with('dequeued').as(

@@ -1,4 +1,4 @@
-import type { StorageDependencies } from '../dependencies.ts';
+import type { Dependencies } from '../dependencies.ts';
 import type { PhotoStore } from '../media/photoStore.ts';
 import { type ReportTarget, ReportTargetSchema } from '../reports/schemas.ts';
 import { validateTravelerCode } from '../validation/input.ts';
@@ -56,11 +56,10 @@ function parseTarget(operands: string[]): ReportTarget {
 
 /** Runs one command on behalf of `operator` and returns its output. */
 export async function runReviewCommand(
-  dependencies: StorageDependencies,
+  { db, photoStore }: Pick<Dependencies, 'db' | 'photoStore'>,
   operator: string,
   [command = 'list', ...operands]: string[],
 ): Promise<string> {
-  const { db, photoStore } = dependencies;
   switch (command) {
     case 'list': {
       const items = await listQueueItems(db);
@@ -77,7 +76,7 @@ export async function runReviewCommand(
       await restoreTarget(db, operator, parseTarget(operands));
       return `Restored ${operands.join(' ')}.`;
     case 'remove':
-      await removeTarget(dependencies, operator, parseTarget(operands));
+      await removeTarget(db, operator, parseTarget(operands));
       return `Removed ${operands.join(' ')}.`;
     case 'ban':
     case 'unban': {

@@ -1,10 +1,8 @@
 import { findTravelerId, updateTraveler } from '../account/repository.ts';
 import { eraseComment } from '../comments/repository.ts';
 import { type Database, type DatabasePool, runTransaction } from '../db/database.ts';
-import type { StorageDependencies } from '../dependencies.ts';
 import { createNotFoundError, requireFound } from '../http/apiError.ts';
 import { eraseLog } from '../logs/repository.ts';
-import { removePhotos } from '../media/service.ts';
 import { lockReportTarget } from '../reports/repository.ts';
 import type { ReportTarget } from '../reports/schemas.ts';
 import {
@@ -39,20 +37,17 @@ export async function restoreTarget(
   });
 }
 
+/** Leaves a photo's file to the server's clean-up job, which has the right MEDIA_DIRECTORY. */
 export async function removeTarget(
-  dependencies: StorageDependencies,
+  db: DatabasePool,
   operator: string,
   target: ReportTarget,
 ): Promise<void> {
-  const photoIds = await runTransaction(dependencies.db, async (transaction) => {
+  await runTransaction(db, async (transaction) => {
     await recordReview(transaction, operator, 'remove', target);
-    if (target.targetType === 'log') {
-      return eraseLog(transaction, target.targetId);
-    }
-    await eraseComment(transaction, target.targetId);
-    return [];
+    const eraseTarget = target.targetType === 'log' ? eraseLog : eraseComment;
+    await eraseTarget(transaction, target.targetId);
   });
-  await removePhotos(dependencies, photoIds);
 }
 
 export async function updateBan(

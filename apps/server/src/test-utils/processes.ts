@@ -16,13 +16,17 @@ export const PRODUCTION_ENVIRONMENT = {
   PORT: '0',
 };
 
-/** Starts a TypeScript entry point with only `environment`, and stops it after the test. */
-function spawnEntryPoint(args: string[], environment: Environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', ...args], {
+/**
+ * Starts a TypeScript entry point with only `environment`, and stops it after the test. `launcher`
+ * is a command that executes its remaining arguments.
+ */
+function spawnEntryPoint(args: string[], environment: Environment, launcher: string[] = []) {
+  const [command, ...commandArgs] = [...launcher, process.execPath, '--import', 'tsx', ...args];
+  const child = spawn(command, commandArgs, {
     cwd: new URL('../..', import.meta.url),
     env: environment,
   });
-  const exitCode = once(child, 'exit').then(([code]) => code);
+  const exitCode = once(child, 'close').then(([code]) => code);
   onTestFinished(async () => {
     child.kill('SIGTERM');
     await exitCode;
@@ -37,17 +41,21 @@ export async function runEntryPoint(args: string[], environment: Environment) {
 }
 
 /** Resolves when the process has printed its first line. */
-export async function startEntryPoint(path: string, environment: Environment) {
-  const { child, exitCode } = spawnEntryPoint([path], environment);
+export async function startEntryPoint(path: string, environment: Environment, launcher?: string[]) {
+  const { child, exitCode } = spawnEntryPoint([path], environment, launcher);
   child.stderr.pipe(process.stderr);
-  const [firstLine] = await once(createInterface(child.stdout), 'line');
-  return { child, exitCode, firstLine };
+  const output = createInterface(child.stdout);
+  const [firstLine] = await once(output, 'line');
+  const laterLines: string[] = [];
+  output.on('line', (line) => laterLines.push(line));
+  return { child, exitCode, firstLine, laterLines };
 }
 
-export async function startApiProcess(environment: Environment) {
-  const apiProcess = await startEntryPoint('src/main.ts', {
-    ...PRODUCTION_ENVIRONMENT,
-    ...environment,
-  });
+export async function startApiProcess(environment: Environment, launcher?: string[]) {
+  const apiProcess = await startEntryPoint(
+    'src/main.ts',
+    { ...PRODUCTION_ENVIRONMENT, ...environment },
+    launcher,
+  );
   return { ...apiProcess, baseUrl: `http://127.0.0.1:${JSON.parse(apiProcess.firstLine).port}` };
 }

@@ -5,7 +5,12 @@ import type { Notification } from '../notifications/schemas.ts';
 
 /** Connects a socket for the rest of the test. Rejects if the server refuses the handshake. */
 export async function connectSocket(baseUrl: string, token: unknown) {
-  const socket = io(baseUrl, { auth: { token }, transports: ['websocket'], forceNew: true });
+  const socket = io(baseUrl, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelayMax: 200,
+  });
   const notifications: Notification[] = [];
   socket.on('notification', (notification) => notifications.push(notification));
   onTestFinished(() => void socket.close());

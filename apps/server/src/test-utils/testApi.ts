@@ -1,7 +1,7 @@
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
 
 import { createDevConfig } from '../../dev/config.ts';
 import {
@@ -19,6 +19,8 @@ import { TestTraveler } from './testTraveler.ts';
 interface TestApiOptions extends ServerOptions {
   environment?: Record<string, string>;
 }
+
+export type TestApi = ReturnType<typeof setUpTestApi>;
 
 /** Serves the real API to the enclosing suite, on a database that is emptied before each test. */
 export function setUpTestApi({ environment, ...serverOptions }: TestApiOptions = {}) {
@@ -46,6 +48,12 @@ export function setUpTestApi({ environment, ...serverOptions }: TestApiOptions =
 
     async queryRows(text: string, values?: unknown[]) {
       return (await server.dependencies.db.$client.query(text, values)).rows;
+    },
+    /** Waits until exactly `count` API processes listen for each other's socket events. */
+    async waitForListeners(count: number) {
+      const listeners = `select from pg_stat_activity
+        where datname = current_database() and state = 'idle' and query like 'LISTEN %'`;
+      await expect.poll(() => api.queryRows(listeners)).toHaveLength(count);
     },
     async createObservedLog(overrides?: Record<string, unknown>) {
       const [author, observer] = await api.createTravelers(2);

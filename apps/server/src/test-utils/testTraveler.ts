@@ -34,6 +34,11 @@ export class TestTraveler extends ApiClient {
     return new TestTraveler(this.baseUrl, { ...session, recoveryCode });
   }
 
+  /** Returns a client of this session for another API process. */
+  switchServer(baseUrl: string) {
+    return new TestTraveler(baseUrl, { ...this, account: { code: this.code } });
+  }
+
   deleteAccount() {
     return this.callApi('DELETE', '/account');
   }

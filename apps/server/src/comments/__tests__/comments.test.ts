@@ -136,3 +136,36 @@ describe('deleteComment', () => {
     expect(await observer.listComments(log.id)).toEqual([]);
   });
 });
+
+test.each(['author', 'observer'] as const)(
+  "hides the observer's comment from other readers when the %s blocks the other",
+  async (role) => {
+    const scenario = await api.createObservedLog();
+    const logId = scenario.log.id;
+    const { id: commentId } = await scenario.observer.createComment(logId);
+    const reader = await api.createTraveler();
+
+    await scenario[role].createBlock(role === 'author' ? { commentId } : { logId });
+
+    expect(await reader.listComments(logId)).toEqual([]);
+  },
+);
+
+test("lets the log's author delete a comment that they have reported", async () => {
+  const { author, observer, log } = await api.createObservedLog();
+  const comment = await observer.createComment(log.id);
+  await author.createReport('comment', comment.id);
+
+  await author.callApi('DELETE', `/comments/${comment.id}`);
+
+  expect(await observer.listComments(log.id)).toEqual([]);
+});
+
+test('erases the comments of a deleted log', async () => {
+  const { author, observer, log } = await api.createObservedLog();
+  await observer.createComment(log.id);
+
+  await author.deleteLog(log.id);
+
+  expect(await api.queryRows('select text from comments')).toEqual([{ text: '' }]);
+});

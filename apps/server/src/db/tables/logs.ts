@@ -40,7 +40,7 @@ export const photos = pgTable(
   ],
 );
 
-const isListed = sql`deleted_at is null and hidden_at is null`;
+const isNeitherDeletedNorHidden = sql`deleted_at is null and hidden_at is null`;
 
 export const logs = pgTable(
   'logs',
@@ -83,13 +83,13 @@ export const logs = pgTable(
     index('logs_author_index').on(table.authorId, table.writtenAt, table.id),
     index('logs_public_feed_index')
       .on(table.moonPhase, table.publishedAt, table.id)
-      .where(sql`visibility = 'public' and ${isListed}`),
+      .where(sql`visibility = 'public' and ${isNeitherDeletedNorHidden}`),
     index('logs_friends_feed_index')
       .on(table.authorId, table.publishedAt, table.id)
-      .where(sql`visibility = 'friends' and ${isListed}`),
+      .where(sql`visibility = 'friends' and ${isNeitherDeletedNorHidden}`),
     index('logs_veiled_index')
       .on(table.moonPhase, table.publishedAt, table.id)
-      .where(sql`visibility = 'public' and observed_at is null and ${isListed}`),
+      .where(sql`visibility = 'public' and observed_at is null and ${isNeitherDeletedNorHidden}`),
     index('logs_observer_index')
       .on(table.firstObserverId, table.observedAt, table.id)
       .where(sql`first_observer_id is not null`),

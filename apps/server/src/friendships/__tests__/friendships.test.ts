@@ -108,20 +108,20 @@ describe.each([
   });
 
   test.each([
-    [23, 1],
-    [25, 2],
+    [23, true],
+    [25, false],
   ])(
-    'can be sent again after %i hours, for %i notifications in all',
-    async (hourCount, expectedCount) => {
+    'can be sent again after %i hours, for one notification with isRead %s',
+    async (hourCount, isRead) => {
       const { requester, addressee } = await createEndedRequest();
       await api.queryRows(
-        'update notifications set created_at = now() - make_interval(hours => $1)',
+        'update notifications set is_read = true, created_at = now() - make_interval(hours => $1)',
         [hourCount],
       );
 
       await requester.requestFriendship(addressee);
 
-      expect(await addressee.listItems('/notifications')).toHaveLength(expectedCount);
+      expect(await addressee.listItems('/notifications')).toMatchObject([{ isRead }]);
     },
   );
 });

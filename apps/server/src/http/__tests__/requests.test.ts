@@ -1,5 +1,9 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+
 import { describe, expect, test } from 'vitest';
 
+import { OPERATIONS } from '../../../dev/operations.ts';
 import committedDocument from '../../../openapi.json' with { type: 'json' };
 import { setUpTestApi } from '../../test-utils/testApi.ts';
 
@@ -7,11 +11,9 @@ const JSON_HEADERS = { 'Content-Type': 'application/json' };
 const OVERSIZED_BODY = JSON.stringify({ nickname: 'a'.repeat(128 * 1024) });
 const api = setUpTestApi();
 
-const PROTECTED_OPERATIONS = Object.entries(committedDocument.paths)
-  .filter(([path]) => path !== '/health' && !path.startsWith('/auth/'))
-  .flatMap(([path, operations]) =>
-    Object.keys(operations).map((method) => [method.toUpperCase(), path]),
-  );
+const PROTECTED_OPERATIONS = OPERATIONS.filter(
+  ({ path }) => path !== '/health' && !path.startsWith('/auth/'),
+).map(({ method, path }) => [method, path]);
 
 test.each(['GET', 'HEAD'])('answers %s /health with 204', async (method) => {
   expect((await api.createClient().sendRequest(method, '/health')).status).toBe(204);
@@ -106,4 +108,25 @@ describe('a request body', () => {
 
     expect(response).toMatchObject({ status: 400, errorCode: 'invalid_request' });
   });
+});
+
+test('serves the next request on the connection of an oversized body', async () => {
+  const { hostname, port } = new URL(api.baseUrl);
+  const socket = connect(Number(port), hostname);
+  const body = 'a'.repeat(500_000);
+
+  socket.write(`POST /logs HTTP/1.1\r\nHost: api\r\nContent-Length: ${body.length}\r\n\r\n${body}`);
+  socket.write('GET /health HTTP/1.1\r\nHost: api\r\nConnection: close\r\n\r\n');
+
+  expect((await text(socket)).match(/HTTP\/1.1 \d+/g)).toEqual(['HTTP/1.1 413', 'HTTP/1.1 204']);
+});
+
+test('gives each of many simultaneous requests its own session', async () => {
+  const travelers = await api.createTravelers(20);
+
+  const accounts = await Promise.all(
+    travelers.map((traveler) => traveler.callApi('GET', '/account')),
+  );
+
+  expect(accounts.map(({ code }) => code)).toEqual(travelers.map(({ code }) => code));
 });

@@ -96,6 +96,7 @@ test.each([
   ],
   ['an impossible date', { writtenAt: '2026-02-30T00:00:00Z' }, 'invalid_request'],
   ['the year 0000', { writtenAt: '0000-01-01T00:00:00Z' }, 'invalid_request'],
+  ['the UTC year 1899', { writtenAt: '1900-01-01T00:00:00+09:00' }, 'invalid_request'],
   ['an impossible UTC offset', { utcOffsetMinutes: 841 }, 'invalid_request'],
   ['a malformed id', { id: '42' }, 'invalid_request'],
 ])('refuses %s', async (_name, overrides, errorCode) => {

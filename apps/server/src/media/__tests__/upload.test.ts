@@ -4,10 +4,11 @@ import { MAX_PHOTO_BYTES } from '@moonline/domain';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { allowBrowserPreview } from '../../../dev/cors.ts';
 import { buildPhotoForm, createImage } from '../../test-utils/fixtures.ts';
 import { setUpTestApi } from '../../test-utils/testApi.ts';
 
-const api = setUpTestApi();
+const api = setUpTestApi({ middleware: [allowBrowserPreview] });
 const jpeg = await createImage(800, 800).jpeg().toBuffer();
 const png = await createImage(800, 800).png().toBuffer();
 

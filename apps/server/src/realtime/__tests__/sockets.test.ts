@@ -64,6 +64,7 @@ test('disconnects nobody when the replaced code has no other session', async () 
 
 test('delivers an event to a client of another process', async () => {
   const otherProcess = await startApiProcess(api.storageEnvironment);
+  await api.waitForListeners(2);
   const [requester, addressee] = await api.createTravelers(2);
   const { notifications } = await connectSocket(otherProcess.baseUrl, addressee.token);
 
@@ -74,6 +75,7 @@ test('delivers an event to a client of another process', async () => {
 
 test("disconnects a deleted account's socket on another process", async () => {
   const otherProcess = await startApiProcess(api.storageEnvironment);
+  await api.waitForListeners(2);
   const traveler = await api.createTraveler();
   const { socket } = await connectSocket(otherProcess.baseUrl, traveler.token);
 

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import { describe, expect, test } from 'vitest';
 
+import { runCleanup } from '../../cleanup/service.ts';
 import { runEntryPoint } from '../../test-utils/processes.ts';
 import { setUpTestApi } from '../../test-utils/testApi.ts';
 
@@ -76,10 +77,11 @@ test("lists the path of a log's photo", async () => {
   );
 });
 
-test("removes a removed log's photo", async () => {
+test("removes a removed log's photo in the next clean-up", async () => {
   const { target } = await createHiddenTarget('log');
 
   await api.runReviewCommand('remove', 'log', target.id);
+  await runCleanup(api.dependencies);
 
   expect(await api.listPhotoFiles()).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { routePath } from 'hono/route';
 import type { AppEnv } from './router.ts';
 
 /** Records the route's pattern, because the URL can contain search text and traveler codes. */
-export const logRequest: MiddlewareHandler<AppEnv> = async (context, next) => {
+export const traceRequest: MiddlewareHandler<AppEnv> = async (context, next) => {
   const startTime = performance.now();
   await next();
   context.get('dependencies').logger.debug(

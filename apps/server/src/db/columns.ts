@@ -1,0 +1,28 @@
+import { is, SQL, sql } from 'drizzle-orm';
+
+type AliasedColumns<Columns> = {
+  [Key in keyof Columns]: Columns[Key] extends SQL<infer Value> ? SQL.Aliased<Value> : Columns[Key];
+};
+
+/**
+ * Turns `expression` into a selectable column. Without the nesting, Drizzle would drop table names
+ * from it in a single-table query, which changes the meaning of a correlated subquery.
+ */
+export function nestExpression<Value>(expression: SQL<Value>): SQL<Value> {
+  return sql`(${expression})`;
+}
+
+/**
+ * Names each expression after its key, as a CTE requires. Other statements omit the aliases,
+ * because Drizzle takes several times as long to read an aliased value from a row.
+ */
+export function aliasExpressions<Columns extends object>(
+  columns: Columns,
+): AliasedColumns<Columns> {
+  return Object.fromEntries(
+    Object.entries(columns).map(([key, column]) => [
+      key,
+      is(column, SQL) ? column.as(key) : column,
+    ]),
+  ) as AliasedColumns<Columns>;
+}

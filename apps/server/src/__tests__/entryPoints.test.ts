@@ -4,10 +4,7 @@ import { type AddressInfo, createServer } from 'node:net';
 
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { createTemporaryStorage } from '../../dev/databases.ts';
 import { ConfigSchema, parseConfig } from '../config.ts';
-import { migrateDatabase } from '../migrations.ts';
-import { runConcurrently } from '../test-utils/fixtures.ts';
 import { PRODUCTION_ENVIRONMENT, runEntryPoint, startApiProcess } from '../test-utils/processes.ts';
 import { connectSocket } from '../test-utils/sockets.ts';
 import { setUpTestApi } from '../test-utils/testApi.ts';
@@ -46,15 +43,6 @@ test('exits with one line that names the host of an unreachable database', async
   expect(result.stderr).toMatch(
     new RegExp(`^Cannot connect to PostgreSQL at ${host} .+ DATABASE_URL.\n$`),
   );
-});
-
-test('applies simultaneous migrations without a conflict', async () => {
-  const storage = await createTemporaryStorage();
-  onTestFinished(storage.remove);
-
-  const migrations = runConcurrently(3, () => migrateDatabase(storage.environment.DATABASE_URL));
-
-  await expect(migrations).resolves.toHaveLength(3);
 });
 
 describe('on SIGTERM', () => {

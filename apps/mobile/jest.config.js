@@ -21,6 +21,8 @@ module.exports = {
   testTimeout: 90_000,
   // Each worker has its own API process and database.
   maxWorkers: 2,
+  // Every test file loads the whole app again, so a worker is restarted once it has grown large.
+  workerIdleMemoryLimit: '1GB',
   globalSetup: '<rootDir>/jest.globalSetup.js',
   globalTeardown: '<rootDir>/jest.globalTeardown.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],

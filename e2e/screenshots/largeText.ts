@@ -35,11 +35,10 @@ export async function enlargeText({ page, t }: App): Promise<void> {
     ...(Object.keys(typography) as TextVariant[]).map((variant) =>
       createRule(variant, getMaxFontScale(variant)),
     ),
-    // A compact button takes its font size from a class.
-    `[style*="line-height"]:not([style*="font-size"]) { zoom: ${SYSTEM_FONT_SCALE}; }`,
-    // StageList and SwipeActions set their own `maxFontSizeMultiplier`, which the page omits.
+    // The page omits the `maxFontSizeMultiplier` of StageList, SwipeActions and CodeField.
     createRule('caption', 1.15, `:is(${stageListSelectors.join()})`),
     createRule('caption', 1.2, '[aria-hidden] > [role="button"]'),
+    `input[autocapitalize="characters"][style] { font-size: ${typography.codeLarge.fontSize * 1.2}px !important; }`,
   ].join('\n');
   await page.addInitScript(adoptStyleSheet, css);
   await page.evaluate(adoptStyleSheet, css);

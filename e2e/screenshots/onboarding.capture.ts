@@ -28,7 +28,8 @@ test('onboarding', async ({ startCapture }) => {
     app.getHeading(t('onboarding.locationTitle')),
   );
 
-  await app.pressButton(t('common.notNow'));
+  await device.setPreviewSetting('locationPromptAnswer', 'denied');
+  await app.pressButton(t('common.continue'));
   await app.openTab('write');
   await app.pressButton(t('region.title'));
   await screenshots.captureState('write-region-location-off', app.getText(t('region.locationOff')));

@@ -69,3 +69,14 @@ test('Records shows a new log at the top after it was scrolled down', async ({
 
   await expect(app.getButton(LINE)).toBeInViewport({ ratio: 1 });
 });
+
+test('Records keeps the scroll position of each segment', async ({ openApp, friend }) => {
+  const app = await openApp(friend);
+  await app.openTab('records');
+  await app.scrollListTo('record-list', app.getButton('Evening 15.'));
+
+  await app.getTab('Saved').click();
+  await app.getTab('Mine').click();
+
+  await expect(app.getButton('Evening 16.')).toBeInViewport();
+});

@@ -38,6 +38,16 @@
         scrollbar-width: none;
       }
 
+      /* A multiline field grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+
+      /* React Navigation names its own typefaces in a browser. */
+      a[role='tab'] > [dir] {
+        font-family: inherit !important;
+      }
+
       input:focus,
       textarea:focus,
       [data-vaul-drawer] {

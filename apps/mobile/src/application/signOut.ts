@@ -33,12 +33,9 @@ async function signOut(runtime: Runtime, reason: 'revoked' | 'deleted'): Promise
   const { services, store } = runtime;
   store.dispatch(deviceChanged({ wasSessionRevoked: reason === 'revoked' }));
   endSession(runtime);
-  // A session ends only when its account is deleted or its recovery code is replaced.
-  await updateSecrets(services.secureStorage, {
-    travelerCode: null,
-    token: null,
-    recoveryCode: null,
-  });
+  // A revoked session's recovery code may still work, as it does after the restore of a backup.
+  const erasedCode = reason === 'deleted' ? { recoveryCode: null } : {};
+  await updateSecrets(services.secureStorage, { travelerCode: null, token: null, ...erasedCode });
   await services.backgroundPolling.setEnabled(false);
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Moon } from './artwork/Moon';
+import { HeadingText } from './HeadingText';
 
 const MOON_HEIGHT_FRACTION = 0.2;
 
@@ -22,14 +23,7 @@ export function MoonHeading({ moonAge, label, title, message }: Props): ReactEle
           {label}
         </AppText>
       )}
-      <AppText role="heading" variant="display" isCentered>
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      )}
+      <HeadingText variant="display" title={title} message={message} />
     </View>
   );
 }

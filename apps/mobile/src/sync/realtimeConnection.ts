@@ -36,7 +36,9 @@ export function startRealtimeConnection(runtime: Runtime): Unsubscribe {
     retryTimer.resetBackoff();
     // The first connection can miss only what happened since the lists loaded, a moment ago.
     store.dispatch(
-      wasInterrupted ? connectionResumed() : api.util.invalidateTags(['Notifications']),
+      wasInterrupted
+        ? connectionResumed()
+        : api.util.invalidateTags(['Notifications', 'Friendships', 'OwnLogs']),
     );
     wasInterrupted = false;
   }

@@ -61,3 +61,12 @@ test.each([
   await waitForNetworkIdle();
   expect(dumpStorage(device)).toContain(traveler.token);
 });
+
+test('a revoked session leaves the recovery code on the phone', async () => {
+  const { traveler } = await renderTab('Sky');
+  await traveler.revokeSession();
+
+  await pressButton('I have a recovery code');
+
+  expect(await findButton('Use the code on this phone')).toBeOnTheScreen();
+});

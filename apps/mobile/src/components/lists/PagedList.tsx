@@ -31,6 +31,7 @@ import { SkeletonCards } from './SkeletonCards';
 const TOP_SCROLL_THRESHOLD = 40;
 
 export type PagedListHandle = Readonly<{
+  getFirstVisibleIndex: () => number;
   refreshFromTop: () => void;
   scrollToTop: () => void;
   scrollToEnd: () => void;
@@ -45,6 +46,7 @@ type Props<Item> = Readonly<{
   emptyState: ReactNode;
   /** Set when the header is the main content, so that the list's own states stay small. */
   isSecondary?: boolean;
+  initialIndex?: number;
   testID: string;
   ref?: Ref<PagedListHandle>;
 }>;
@@ -58,6 +60,7 @@ export function PagedList<Item>({
   header,
   emptyState,
   isSecondary = false,
+  initialIndex = 0,
   testID,
   ref,
 }: Props<Item>): ReactElement {
@@ -65,7 +68,9 @@ export function PagedList<Item>({
   const bottomInset = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<Item>>(null);
-  const isAtTopRef = useRef(true);
+  const initialScrollIndex =
+    initialIndex > 0 && initialIndex < list.items.length ? initialIndex : undefined;
+  const isAtTopRef = useRef(initialScrollIndex === undefined);
   const firstItemKey = list.items[0] && getItemKey(list.items[0]);
 
   function scrollToTop(): void {
@@ -74,6 +79,8 @@ export function PagedList<Item>({
   }
 
   useImperativeHandle(ref, () => ({
+    getFirstVisibleIndex: () =>
+      isAtTopRef.current ? 0 : (listRef.current?.getFirstVisibleIndex() ?? 0),
     refreshFromTop: () => {
       scrollToTop();
       void list.refreshItems();
@@ -155,6 +162,7 @@ export function PagedList<Item>({
       ref={listRef}
       testID={testID}
       data={list.items}
+      initialScrollIndex={initialScrollIndex}
       renderItem={renderRow}
       keyExtractor={getItemKey}
       getItemType={getItemType}

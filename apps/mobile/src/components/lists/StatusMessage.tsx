@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
-import { AppText } from '../AppText';
+import { HeadingText } from '../HeadingText';
 import { Icon, type IconName } from '../Icon';
 
 type Props = Readonly<{
@@ -21,14 +21,7 @@ export function StatusMessage({ icon, title, message, children }: Props): ReactE
       <View style={styles.iconFrame}>
         <Icon name={icon} color="accent" size={28} />
       </View>
-      <AppText role="heading" variant="displaySmall" isCentered>
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      )}
+      <HeadingText title={title} message={message} />
       <View style={styles.actions}>{children}</View>
     </View>
   );

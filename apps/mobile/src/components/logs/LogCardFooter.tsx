@@ -8,7 +8,7 @@ import { MoonGlyph } from '../artwork/MoonGlyph';
 type Props = Readonly<{
   moonAge: number;
   caption: ReactNode;
-  /** Trailing markers. They move to a second line when the caption needs the room. */
+  /** Trailing markers. They move to a second line when they need over half of the width. */
   children: ReactNode;
 }>;
 
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.small,
     rowGap: 6,
   },
-  leading: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 7 },
+  leading: { flexGrow: 1, flexBasis: '46%', flexDirection: 'row', alignItems: 'center', gap: 7 },
   caption: { flexShrink: 1 },
   trailing: {
     maxWidth: '100%',

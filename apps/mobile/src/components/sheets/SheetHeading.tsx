@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
 import { useAnnouncement } from '../accessibility';
-import { AppText } from '../AppText';
+import { HeadingText } from '../HeadingText';
 
 type Props = Readonly<{ title: string; message?: string }>;
 
@@ -11,14 +11,7 @@ export function SheetHeading({ title, message }: Props): ReactElement {
   useAnnouncement(title);
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="displaySmall" isCentered style={styles.title}>
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      )}
+      <HeadingText title={title} message={message} titleStyle={styles.title} />
     </View>
   );
 }

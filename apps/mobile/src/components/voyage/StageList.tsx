@@ -43,8 +43,8 @@ export function StageList({ currentPlanet }: Readonly<{ currentPlanet: Planet }>
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: 'row', paddingTop: spacing.extraLarge },
-  stage: { flex: 1, gap: spacing.medium },
+  list: { flexDirection: 'row', paddingTop: spacing.large },
+  stage: { flex: 1, gap: 10 },
   connector: {
     position: 'absolute',
     top: PLANET_DIAMETER / 2,

@@ -335,6 +335,7 @@ export const ko: Translation<typeof en> = {
   export: {
     action: '내 로그 내보내기',
     message: '모든 로그와 사진을 ZIP 파일 하나에 담아요. Moonline 없이도 읽을 수 있어요.',
+    preparing: '로그를 모으는 중',
     progress: '{{megabytes}}MB 받음',
     unsentOmitted_one: '전송하지 않은 로그 {{count}}개는 담기지 않았어요.',
     unsentOmitted_other: '전송하지 않은 로그 {{count}}개는 담기지 않았어요.',

@@ -12,7 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import { useAction } from '../../components/useAction';
 import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 
 const COUNTER_VISIBLE_LENGTH = 100;
 
@@ -44,6 +44,8 @@ export function CommentComposer({ log, onPosted }: Props): ReactElement {
         <TextField
           label={t('comments.placeholder')}
           placeholder={t('comments.placeholder')}
+          multiline
+          submitBehavior="blurAndSubmit"
           returnKeyType="send"
           value={text}
           onChangeText={handleChangeText}
@@ -74,6 +76,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.separator,
     backgroundColor: colors.tabBar,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  field: { flex: 1, borderRadius: radii.pill },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.small },
+  field: { flex: 1, maxHeight: 120, paddingVertical: spacing.medium, borderRadius: 24 },
 });

@@ -18,11 +18,19 @@ type Props = Readonly<{
   rows: PagedItems<RecordRow>;
   header?: ReactNode;
   emptyState?: ReactNode;
+  initialIndex?: number;
   testID: string;
   ref?: Ref<PagedListHandle>;
 }>;
 
-export function RecordList({ rows, header, emptyState, testID, ref }: Props): ReactElement {
+export function RecordList({
+  rows,
+  header,
+  emptyState,
+  initialIndex,
+  testID,
+  ref,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<StackScreenProps<'Tabs'>['navigation']>();
   const [actionTarget, setActionTarget] = useState<LogActionTarget | null>(null);
@@ -68,6 +76,7 @@ export function RecordList({ rows, header, emptyState, testID, ref }: Props): Re
         ref={ref}
         testID={testID}
         list={rows}
+        initialIndex={initialIndex}
         renderItem={renderRow}
         getItemKey={(row) => row.key}
         getItemType={(row) => row.type}

@@ -23,6 +23,7 @@ export function RecordsScreen(props: TabScreenProps<'Records'>): ReactElement {
 function RecordsContent({ navigation }: TabScreenProps<'Records'>): ReactElement {
   const { t } = useTranslation();
   const [segment, setSegment] = useState<RecordSegment>('mine');
+  const [scrollIndexes, setScrollIndexes] = useState<Partial<Record<RecordSegment, number>>>({});
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const rows = useRecordRows(segment, searchText ?? '');
@@ -33,6 +34,11 @@ function RecordsContent({ navigation }: TabScreenProps<'Records'>): ReactElement
   }));
 
   useActiveTabPress(() => listRef.current?.refreshFromTop());
+
+  function changeSegment(nextSegment: RecordSegment): void {
+    setScrollIndexes({ ...scrollIndexes, [segment]: listRef.current?.getFirstVisibleIndex() });
+    setSegment(nextSegment);
+  }
 
   function changeSearchText(text: string | null): void {
     setSegment('mine');
@@ -63,7 +69,7 @@ function RecordsContent({ navigation }: TabScreenProps<'Records'>): ReactElement
             segmentRole="tab"
             segments={segments}
             value={segment}
-            onChange={setSegment}
+            onChange={changeSegment}
           />
         ) : (
           <ClearableField
@@ -83,6 +89,7 @@ function RecordsContent({ navigation }: TabScreenProps<'Records'>): ReactElement
         ref={listRef}
         testID="record-list"
         rows={rows}
+        initialIndex={searchText === null ? scrollIndexes[segment] : 0}
         emptyState={
           <RecordsEmptyState
             segment={segment}

@@ -8,10 +8,10 @@ import {
   getReplacementRecoveryCode,
 } from '../../application/recoveryCode';
 import { useRuntime } from '../../application/runtimeContext';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CenteredLayout } from '../../components/CenteredLayout';
 import { ErrorMessage } from '../../components/ErrorMessage';
+import { HeadingText } from '../../components/HeadingText';
 import { SkeletonCards } from '../../components/lists/SkeletonCards';
 import { useActionOnMount, useToastAction } from '../../components/useAction';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -48,12 +48,11 @@ export function NewRecoveryCodeScreen({
   return (
     <CenteredLayout actions={actions}>
       <View style={styles.heading}>
-        <AppText role="heading" variant="display" isCentered>
-          {t('recoveryCode.newTitle')}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {recoveryCode ? t('recoveryCode.newMessage') : t('recoveryCode.missingMessage')}
-        </AppText>
+        <HeadingText
+          variant="display"
+          title={t('recoveryCode.newTitle')}
+          message={recoveryCode ? t('recoveryCode.newMessage') : t('recoveryCode.missingMessage')}
+        />
         {request.errorMessage && <ErrorMessage message={request.errorMessage} />}
       </View>
       {request.isBusy && <SkeletonCards count={1} />}

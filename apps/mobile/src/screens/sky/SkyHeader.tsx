@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   phase: { paddingTop: spacing.large },
   actions: {
     position: 'absolute',
-    top: 6,
+    top: spacing.small,
     left: 6,
     right: 6,
     flexDirection: 'row-reverse',

@@ -8,6 +8,7 @@ import { useIsForeground } from '../../application/device';
 import { useFeed, type ObservationResult } from '../../application/feed';
 import { Button } from '../../components/Button';
 import { PagedList, type PagedListHandle } from '../../components/lists/PagedList';
+import { TopEdgeFade } from '../../components/lists/TopEdgeFade';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -78,6 +79,7 @@ export function SkyScreen({ navigation }: TabScreenProps<'Sky'>): ReactElement {
           </View>
         }
       />
+      <TopEdgeFade />
       {prompt && (
         <ObserveSheet
           {...prompt}

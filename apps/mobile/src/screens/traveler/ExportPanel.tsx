@@ -50,7 +50,9 @@ export function ExportPanel(): ReactElement {
           <>
             <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
             <AppText color="accent">
-              {t('export.progress', { megabytes: (receivedByteCount / 1_000_000).toFixed(1) })}
+              {receivedByteCount === 0
+                ? t('export.preparing')
+                : t('export.progress', { megabytes: (receivedByteCount / 1_000_000).toFixed(1) })}
             </AppText>
           </>
         )}

@@ -86,6 +86,6 @@ export function VoyageScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.medium, paddingHorizontal: spacing.large, paddingBottom: spacing.large },
-  illustration: { paddingTop: spacing.large, paddingBottom: spacing.small },
-  heading: { paddingBottom: spacing.medium },
+  illustration: { paddingTop: spacing.small, paddingBottom: spacing.small },
+  heading: { paddingBottom: spacing.small },
 });

@@ -42,6 +42,6 @@ export function DraftMetadata(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: spacing.small },
-  phase: { maxWidth: '45%', marginRight: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: 6, paddingBottom: spacing.tiny },
+  phase: { flexShrink: 0, maxWidth: '42%', marginRight: spacing.tiny },
 });

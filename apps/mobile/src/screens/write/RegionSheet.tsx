@@ -39,15 +39,17 @@ export function RegionSheet({ onClosed }: Readonly<{ onClosed: () => void }>): R
   return (
     <Sheet onClosed={onClosed}>
       <SheetHeading title={t('region.title')} message={getMessage()} />
-      <RadioGroup
-        label={t('region.title')}
-        options={choices.map(({ granularity, region }) => ({
-          value: granularity,
-          label: translateRegion(t, region),
-        }))}
-        value={choices.find(({ region }) => region === currentRegion)?.granularity ?? null}
-        onChange={(granularity) => setRegionGranularity(runtime, granularity)}
-      />
+      {choices.length > 1 && (
+        <RadioGroup
+          label={t('region.title')}
+          options={choices.map(({ granularity, region }) => ({
+            value: granularity,
+            label: translateRegion(t, region),
+          }))}
+          value={choices.find(({ region }) => region === currentRegion)?.granularity ?? null}
+          onChange={(granularity) => setRegionGranularity(runtime, granularity)}
+        />
+      )}
       {enabling.errorMessage && <ErrorMessage message={enabling.errorMessage} />}
       {permission !== 'granted' && (
         <Button

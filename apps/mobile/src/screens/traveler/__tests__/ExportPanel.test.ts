@@ -19,7 +19,7 @@ test('Cancel aborts a download in progress', async () => {
   const { device } = await renderTab('Traveler');
   proxy.holdRequests(EXPORT_ROUTE);
   await pressButton('Export my logs');
-  await screen.findByText('0.0 MB received');
+  await screen.findByText('Gathering your logs');
 
   await pressButton('Cancel');
 

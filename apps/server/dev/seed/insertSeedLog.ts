@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
-import { findLogAccess } from '../../src/access/repository.ts';
 import { storeComment } from '../../src/comments/service.ts';
 import type { Database } from '../../src/db/database.ts';
 import { comments, logs, notifications } from '../../src/db/schema.ts';
-import { insertLike } from '../../src/likes/repository.ts';
+import { insertLikeIfAllowed } from '../../src/likes/repository.ts';
 import { recordFirstObservation } from '../../src/logs/observationRepository.ts';
 import { insertLog } from '../../src/logs/repository.ts';
 import { encodePhoto } from '../../src/media/encodePhoto.ts';
@@ -74,8 +73,11 @@ async function insertLikes(
 ): Promise<void> {
   let remainingCount = log.likeCount ?? 0;
   for (const [code, travelerId] of Object.entries(travelerIds).reverse()) {
-    if (remainingCount > 0 && code !== log.author && (await findLogAccess(db, travelerId, logId))) {
-      await insertLike(db, travelerId, logId);
+    if (
+      remainingCount > 0 &&
+      code !== log.author &&
+      (await insertLikeIfAllowed(db, travelerId, logId))
+    ) {
       remainingCount--;
     }
   }

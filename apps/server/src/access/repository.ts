@@ -18,9 +18,11 @@ export interface CommentAccess {
   authorId: string;
 }
 
+export const logAccessColumns = { authorId: logs.authorId, isVeiledForViewer };
+
 const selectLogAccess = prepareStatement('selectLogAccess', (db) =>
   db
-    .select({ authorId: logs.authorId, isVeiledForViewer })
+    .select(logAccessColumns)
     .from(logs)
     .where(and(eq(logs.id, sql.placeholder('logId')), isLogAccessible)),
 );

@@ -21,16 +21,20 @@ export async function getAccessibleLog(
 }
 
 /** Throws 404 without access, and 409 if the viewer has only the veiled card. */
+export function requireReadableLog(access: LogAccess | undefined, logId: string): LogAccess {
+  const log = requireFound(access, 'log');
+  if (log.isVeiledForViewer) {
+    throw createVeiledError(logId);
+  }
+  return log;
+}
+
 export async function getReadableLog(
   db: Database,
   viewerId: string,
   logId: string,
 ): Promise<LogAccess> {
-  const log = await getAccessibleLog(db, viewerId, logId);
-  if (log.isVeiledForViewer) {
-    throw createVeiledError(logId);
-  }
-  return log;
+  return requireReadableLog(await findLogAccess(db, viewerId, logId), logId);
 }
 
 /** Throws 404 without access, and 403 if another traveler wrote the log. */

@@ -1,4 +1,4 @@
-import { is, SQL, sql } from 'drizzle-orm';
+import { is, SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 type AliasedColumns<Columns> = {
   [Key in keyof Columns]: Columns[Key] extends SQL<infer Value> ? SQL.Aliased<Value> : Columns[Key];
@@ -25,4 +25,14 @@ export function aliasExpressions<Columns extends object>(
       is(column, SQL) ? column.as(key) : column,
     ]),
   ) as AliasedColumns<Columns>;
+}
+
+/** Selects `columns` as one JSON object, which takes Node less time to decode. */
+export function packAsJson(columns: Record<string, SQLWrapper>): SQL {
+  const fields = Object.entries(columns).map(
+    ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
+  );
+  return nestExpression(
+    sql`select to_json(fields) from (select ${sql.join(fields, sql`, `)}) as fields`,
+  );
 }

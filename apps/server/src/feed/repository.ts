@@ -3,10 +3,10 @@ import { and, sql } from 'drizzle-orm';
 
 import { isLogAccessible, isLogVeiled, isOwnLog, viewerFriendIds } from '../access/conditions.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
-import { createPage, defineKeyset, rowLimit } from '../db/pagination.ts';
+import { defineKeyset, rowLimit } from '../db/pagination.ts';
 import { logs } from '../db/schema.ts';
 import type { Page, PageQuery } from '../http/schemas.ts';
-import { logColumns } from '../logs/columns.ts';
+import { createLogPage, logPageColumns } from '../logs/pagination.ts';
 import type { VeiledLog } from '../logs/schemas.ts';
 import type { AccessibleLog } from '../logs/veil.ts';
 
@@ -46,7 +46,7 @@ const pageLogIds = sql`
 
 const selectFeedLogs = prepareStatement('selectFeedLogs', (db) =>
   db
-    .select({ ...logColumns, sortTime: logs.publishedAt })
+    .select({ ...logPageColumns, sortTime: logs.publishedAt })
     .from(logs)
     .where(sql`${logs.id} = any(array(${pageLogIds}))`)
     .orderBy(...keyset.order),
@@ -59,7 +59,7 @@ export async function listAccessibleFeedLogs(
   query: PageQuery,
 ): Promise<Page<AccessibleLog>> {
   const rows = await selectFeedLogs(db, { viewerId, moonPhase, ...keyset.getValues(query) });
-  return createPage(rows, query);
+  return createLogPage(rows, query);
 }
 
 const selectOldestVeiledLog = prepareStatement('selectOldestVeiledLog', (db) =>

@@ -1,27 +1,48 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { viewerIdParameter } from '../access/conditions.ts';
+import { isLogAccessible, viewerIdParameter } from '../access/conditions.ts';
+import { type LogAccess, logAccessColumns } from '../access/repository.ts';
+import { aliasExpressions } from '../db/columns.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
 import { likes, logs } from '../db/schema.ts';
 import { isRequestedLog } from '../logs/columns.ts';
 
 const insertAndCountLike = prepareStatement('insertAndCountLike', (db) => {
+  const log = db
+    .$with('log')
+    .as(
+      db
+        .select(aliasExpressions(logAccessColumns))
+        .from(logs)
+        .where(and(isRequestedLog, isLogAccessible)),
+    );
   const inserted = db.$with('inserted').as(
     db
       .insert(likes)
-      .values({ logId: sql.placeholder('logId'), travelerId: viewerIdParameter })
+      .select(
+        sql`select ${sql.placeholder('logId')}::uuid, ${viewerIdParameter}, now() from ${log}
+        where not ${log.isVeiledForViewer} and ${log.authorId} <> ${viewerIdParameter}`,
+      )
       .onConflictDoNothing()
       .returning({ logId: likes.logId }),
   );
-  return db
-    .with(inserted)
-    .update(logs)
-    .set({ likeCount: sql`${logs.likeCount} + 1` })
-    .where(eq(logs.id, db.select().from(inserted)));
+  const counted = db.$with('counted').as(
+    db
+      .update(logs)
+      .set({ likeCount: sql`${logs.likeCount} + 1` })
+      .where(eq(logs.id, db.select().from(inserted))),
+  );
+  return db.with(log, inserted, counted).select().from(log);
 });
 
-export async function insertLike(db: Database, viewerId: string, logId: string): Promise<void> {
-  await insertAndCountLike(db, { viewerId, logId });
+/** Returns the viewer's access to the log, and likes it unless it is veiled or their own. */
+export async function insertLikeIfAllowed(
+  db: Database,
+  viewerId: string,
+  logId: string,
+): Promise<LogAccess | undefined> {
+  const [access] = await insertAndCountLike(db, { viewerId, logId });
+  return access;
 }
 
 const deleteAndCountLike = prepareStatement('deleteAndCountLike', (db) => {

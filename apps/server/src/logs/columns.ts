@@ -7,9 +7,10 @@ import {
   logState,
   viewerIdParameter,
 } from '../access/conditions.ts';
-import { nestExpression } from '../db/columns.ts';
+import { nestExpression, packAsJson } from '../db/columns.ts';
 import { comments, likes, logs, saves, travelers } from '../db/schema.ts';
 import { PHOTO_URL_PREFIX } from '../media/photoUrl.ts';
+import type { AccessibleLog } from './veil.ts';
 
 const MAX_RECOUNTED_COMMENTS = 50;
 
@@ -72,3 +73,10 @@ export const logColumns = {
   isSaved: nestExpression(hasViewerRow(saves)),
   isVeiledForViewer: nestExpression(isVeiledForViewer),
 };
+
+/** `logColumns` as one column. JSON carries the times as strings. */
+export const packedLog = packAsJson(logColumns).mapWith((log): AccessibleLog => ({
+  ...log,
+  writtenAt: new Date(log.writtenAt),
+  observedAt: log.observedAt && new Date(log.observedAt),
+}));

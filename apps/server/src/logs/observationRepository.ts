@@ -6,11 +6,11 @@ import { aliasExpressions } from '../db/columns.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
 import { logs, notifications } from '../db/schema.ts';
 import { deliveryColumns, type NotificationDelivery } from '../notifications/columns.ts';
-import { isRequestedLog, logColumns } from './columns.ts';
+import { isRequestedLog, packedLog } from './columns.ts';
 import type { Log } from './schemas.ts';
 
 const observeAndNotify = prepareStatement('observeAndNotify', (db) => {
-  const log = db.$with('log').as(
+  const observed = db.$with('observed').as(
     db
       .update(logs)
       .set({
@@ -19,26 +19,26 @@ const observeAndNotify = prepareStatement('observeAndNotify', (db) => {
         firstObserverCode: sql`${sql.placeholder('viewerCode')}`,
       })
       .where(and(isRequestedLog, isVeiledForViewer, isLogAccessible))
-      .returning({ ...aliasExpressions(logColumns), authorId: logs.authorId }),
+      .returning({ id: logs.id, authorId: logs.authorId, log: packedLog.as('log') }),
   );
   const newNotification = db
     .select({
       id: sql`gen_random_uuid()`.as('id'),
       kind: sql`'first_observation'`.as('kind'),
-      recipientId: log.authorId,
+      recipientId: observed.authorId,
       actorId: viewerIdParameter.as('actor_id'),
-      logId: log.id,
+      logId: observed.id,
       commentId: sql`null`.as('comment_id'),
       isRead: sql`false`.as('is_read'),
       createdAt: sql`now()`.as('created_at'),
     })
-    .from(log);
+    .from(observed);
   const delivery = db
     .$with('delivery')
     .as(
       db.insert(notifications).select(newNotification).returning(aliasExpressions(deliveryColumns)),
     );
-  return db.with(log, delivery).select().from(log).crossJoin(delivery);
+  return db.with(observed, delivery).select().from(observed).crossJoin(delivery);
 });
 
 /**
@@ -51,5 +51,5 @@ export async function recordFirstObservation(
   logId: string,
 ): Promise<{ log: Log; delivery: NotificationDelivery } | undefined> {
   const [row] = await observeAndNotify(db, { viewerId: viewer.id, viewerCode: viewer.code, logId });
-  return row;
+  return row && { log: row.observed.log, delivery: row.delivery };
 }

@@ -3,10 +3,9 @@ import { and, eq, exists, isNull, sql } from 'drizzle-orm';
 
 import { isLogAccessible, viewerIdParameter } from '../access/conditions.ts';
 import { batchCalls } from '../db/batching.ts';
-import { aliasExpressions } from '../db/columns.ts';
 import { type Database, getOnlyRow, prepareStatement } from '../db/database.ts';
 import { comments, logs, photos, travelers } from '../db/schema.ts';
-import { isRequestedLog, logColumns } from './columns.ts';
+import { isRequestedLog, logColumns, packedLog } from './columns.ts';
 import type { Log } from './schemas.ts';
 import type { AccessibleLog } from './veil.ts';
 
@@ -18,7 +17,7 @@ export interface NewLog
 }
 
 const selectLog = prepareStatement('selectLog', (db) =>
-  db.select(logColumns).from(logs).where(and(isRequestedLog, isLogAccessible)),
+  db.select({ log: packedLog }).from(logs).where(and(isRequestedLog, isLogAccessible)),
 );
 
 export async function findLog(
@@ -26,8 +25,8 @@ export async function findLog(
   viewerId: string,
   logId: string,
 ): Promise<AccessibleLog | undefined> {
-  const [log] = await selectLog(db, { viewerId, logId });
-  return log;
+  const [row] = await selectLog(db, { viewerId, logId });
+  return row?.log;
 }
 
 const selectLogForUpdate = prepareStatement('selectLogForUpdate', (db) =>
@@ -70,7 +69,7 @@ const insertAndCountLog = prepareStatement('insertAndCountLog', (db) => {
         writtenDate: sql.placeholder('writtenDate'),
       })
       .onConflictDoNothing()
-      .returning(aliasExpressions(logColumns)),
+      .returning({ log: packedLog.as('log') }),
   );
   const counted = db.$with('counted').as(
     db
@@ -90,7 +89,7 @@ export async function insertLog(
   viewerId: string,
   log: NewLog,
 ): Promise<Log | undefined> {
-  const [insertedLog] = await insertAndCountLog(db, {
+  const [row] = await insertAndCountLog(db, {
     ...log,
     viewerId,
     searchText: foldSearchText(log.text),
@@ -98,7 +97,7 @@ export async function insertLog(
     moonAge: getMoonAge(log.writtenAt),
     writtenDate: getWrittenDate(log.writtenAt, log.utcOffsetMinutes),
   });
-  return insertedLog;
+  return row?.log;
 }
 
 const selectLogAuthorIds = prepareStatement('selectLogAuthorIds', (db) =>

@@ -3,10 +3,10 @@ import { and, count, eq, isNull, lt, type SQL, sql } from 'drizzle-orm';
 
 import { isLogReadable, isOwnLog, viewerIdParameter } from '../access/conditions.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
-import { createPage, defineKeyset, rowLimit } from '../db/pagination.ts';
+import { defineKeyset, rowLimit } from '../db/pagination.ts';
 import { logs, saves } from '../db/schema.ts';
 import type { Page, PageQuery } from '../http/schemas.ts';
-import { logColumns } from '../logs/columns.ts';
+import { createLogPage, logPageColumns } from '../logs/pagination.ts';
 import type { Log } from '../logs/schemas.ts';
 import type { CalendarDay, OwnLogQuery } from './schemas.ts';
 
@@ -24,7 +24,7 @@ const selectOwnLogs = prepareStatement('selectOwnLogs', (db) => {
   const moonPhase = sql`${sql.placeholder('moonPhase')}::moon_phase`;
   const writtenDate = sql`${sql.placeholder('writtenDate')}::date`;
   return db
-    .select({ ...logColumns, sortTime: logs.writtenAt })
+    .select({ ...logPageColumns, sortTime: logs.writtenAt })
     .from(logs)
     .where(
       and(
@@ -57,12 +57,12 @@ export async function listOwnLogs(
     writtenDate: query.writtenDate ?? null,
     writtenBefore: query.writtenBefore ? new Date(query.writtenBefore) : 'infinity',
   });
-  return createPage(rows, query);
+  return createLogPage(rows, query);
 }
 
 const selectSavedLogs = prepareStatement('selectSavedLogs', (db) =>
   db
-    .select({ ...logColumns, sortTime: saves.createdAt })
+    .select({ ...logPageColumns, sortTime: saves.createdAt })
     .from(saves)
     .innerJoin(logs, eq(logs.id, saves.logId))
     .where(and(eq(saves.travelerId, viewerIdParameter), isLogReadable, savedKeyset.isAfterCursor))
@@ -76,12 +76,12 @@ export async function listSavedLogs(
   query: PageQuery,
 ): Promise<Page<Log>> {
   const rows = await selectSavedLogs(db, { viewerId, ...savedKeyset.getValues(query) });
-  return createPage(rows, query);
+  return createLogPage(rows, query);
 }
 
 const selectObservedLogs = prepareStatement('selectObservedLogs', (db) =>
   db
-    .select({ ...logColumns, sortTime: logs.observedAt })
+    .select({ ...logPageColumns, sortTime: logs.observedAt })
     .from(logs)
     .where(
       and(eq(logs.firstObserverId, viewerIdParameter), isLogReadable, observedKeyset.isAfterCursor),
@@ -96,7 +96,7 @@ export async function listObservedLogs(
   query: PageQuery,
 ): Promise<Page<Log>> {
   const rows = await selectObservedLogs(db, { viewerId, ...observedKeyset.getValues(query) });
-  return createPage(rows, query);
+  return createLogPage(rows, query);
 }
 
 const selectCalendarDays = prepareStatement('selectCalendarDays', (db) => {

@@ -1,4 +1,10 @@
-import { type Language, type MoonPhase, UNKNOWN_REGION, type Visibility } from '@moonline/domain';
+import {
+  getWrittenTime,
+  type Language,
+  type MoonPhase,
+  UNKNOWN_REGION,
+  type Visibility,
+} from '@moonline/domain';
 
 import type { Account } from '../account/schemas.ts';
 import { getPhotoEntryName } from './json.ts';
@@ -45,10 +51,6 @@ function escapeMarkdown(text: string): string {
   return text.replace(INLINE_SYNTAX, '\\$&').replace(LIST_MARKER, '\\$&');
 }
 
-function formatLocalTime({ writtenAt, utcOffsetMinutes }: ExportedLog): string {
-  return new Date(writtenAt.getTime() + utcOffsetMinutes * 60_000).toISOString().slice(11, 16);
-}
-
 function formatLog(log: ExportedLog, labels: Labels): string {
   const details = [
     labels[log.moonPhase],
@@ -57,7 +59,7 @@ function formatLog(log: ExportedLog, labels: Labels): string {
     log.firstObserverCode && `${labels.firstObserver} ${log.firstObserverCode}`,
   ];
   const blocks = [
-    `## ${log.writtenDate} ${formatLocalTime(log)}`,
+    `## ${log.writtenDate} ${getWrittenTime(log.writtenAt, log.utcOffsetMinutes)}`,
     escapeMarkdown(log.text),
     log.photoId &&
       `![${escapeMarkdown(log.photoDescription ?? '')}](${getPhotoEntryName(log.photoId)})`,

@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inputSurface,
   },
   invalid: { borderColor: colors.danger },
-  field: { flex: 1, minWidth: '55%' },
+  field: { flex: 1, minWidth: '48%' },
   hint: { flexShrink: 1, paddingRight: 14, textAlign: 'right' },
 });

@@ -1,5 +1,5 @@
 import { getMoonPhase } from '@moonline/domain';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { api } from '../api/api';
 import type { LogOrVeiledLog, VeiledLog } from '../api/generatedApi';
@@ -10,9 +10,12 @@ import type { Runtime } from '../sync/runtime';
 import { useCurrentTime } from './useCurrentTime';
 import { usePagedItems, type PagedItems } from './usePagedItems';
 
+const MAX_FEED_AGE_MS = 30_000;
+
 export type ObservationResult = 'first' | 'alreadyObserved' | 'unavailable';
 
-export function useFeed(): PagedItems<LogOrVeiledLog> {
+/** Also refetches when the phase changes, and when the traveler returns to a stale feed. */
+export function useFeed(isFocused: boolean): PagedItems<LogOrVeiledLog> {
   const query = api.useListFeedPagesInfiniteQuery(undefined);
   const { refetch } = query;
   const phase = getMoonPhase(useCurrentTime());
@@ -24,6 +27,17 @@ export function useFeed(): PagedItems<LogOrVeiledLog> {
       void refetch({ refetchCachedPages: false });
     }
   }, [phase, refetch]);
+
+  const refetchIfStale = useEffectEvent(() => {
+    if (Date.now() - (query.fulfilledTimeStamp ?? 0) > MAX_FEED_AGE_MS) {
+      void refetch();
+    }
+  });
+  useEffect(() => {
+    if (isFocused) {
+      refetchIfStale();
+    }
+  }, [isFocused]);
 
   return usePagedItems(query);
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Friendship } from '../../api/generatedApi';
-import { useFriendships } from '../../application/friendships';
+import { useFriendshipPolling, useFriendships } from '../../application/friendships';
 import { combinePagedItems } from '../../application/usePagedItems';
 import { PagedList } from '../../components/lists/PagedList';
 import { StatusMessage } from '../../components/lists/StatusMessage';
@@ -31,16 +31,16 @@ export function FriendsScreen({ navigation }: StackScreenProps<'Friends'>): Reac
   const requests = pending.items.filter(
     ({ id }) => !accepted.items.some((friend) => friend.id === id),
   );
+  const sentRequests = requests.filter(({ direction }) => direction === 'outgoing');
+  useFriendshipPolling(sentRequests.length > 0);
+
   const rows = combinePagedItems(pending, accepted, [
     ...createSection(
       t('friends.requests'),
       requests.filter(({ direction }) => direction === 'incoming'),
     ),
     ...createSection(t('friends.title'), accepted.items),
-    ...createSection(
-      t('friends.sent'),
-      requests.filter(({ direction }) => direction === 'outgoing'),
-    ),
+    ...createSection(t('friends.sent'), sentRequests),
   ]);
 
   return (

@@ -19,8 +19,8 @@ import { SkyHeader } from './SkyHeader';
 
 export function SkyScreen({ navigation }: TabScreenProps<'Sky'>): ReactElement {
   const { t } = useTranslation();
-  const feed = useFeed();
   const isFocused = useIsFocused();
+  const feed = useFeed(isFocused);
   const isVisible = useIsForeground() && isFocused;
   const listRef = useRef<PagedListHandle>(null);
   const [prompt, setPrompt] = useState<{ log: VeiledLog; isOldest: boolean } | null>(null);

@@ -148,3 +148,13 @@ test.each(['Remove friend', 'Block'])('%s ends the friendship and empties Sky', 
   await pressButtons('Back', 'Sky');
   expect(await screen.findByText('The sky is quiet tonight.')).toBeOnTheScreen();
 });
+
+test('shows a sent request as a friend once it is accepted', async () => {
+  const [traveler, addressee] = await createTravelers(2);
+  const request = await traveler.requestFriendship(addressee);
+  await renderFriendsScreen(traveler);
+
+  await addressee.sendRequest(`POST /friendships/${request.id}/accept`);
+
+  expect(await findButton(`Actions for ${addressee.code}`)).toBeOnTheScreen();
+});

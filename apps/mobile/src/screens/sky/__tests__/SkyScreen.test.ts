@@ -207,3 +207,13 @@ describe('paging', () => {
     expect(lastCard).toBeOnTheScreen();
   });
 });
+
+test('refetches when the traveler returns from another tab a minute later', async () => {
+  await renderTab('Voyage');
+  await (await createTraveler()).createLog();
+  advanceClock(60_000);
+
+  await openTab('Sky');
+
+  expect(await findButton(VEILED_CARD)).toBeOnTheScreen();
+});

@@ -1,13 +1,21 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
+import { formatTime } from '../db/columns.ts';
 import { type Database, getOnlyRow, prepareStatement } from '../db/database.ts';
 import { travelers } from '../db/schema.ts';
 
-export type Traveler = typeof travelers.$inferSelect;
+export interface Traveler extends Omit<typeof travelers.$inferSelect, 'createdAt'> {
+  createdAt: string;
+}
+
+const travelerColumns = {
+  ...getTableColumns(travelers),
+  createdAt: formatTime(travelers.createdAt),
+};
 
 const selectTraveler = prepareStatement('selectTraveler', (db) =>
   db
-    .select()
+    .select(travelerColumns)
     .from(travelers)
     .where(eq(travelers.id, sql.placeholder('travelerId'))),
 );
@@ -38,7 +46,7 @@ export async function lockTravelerByRecoveryHash(
   recoveryHash: string,
 ): Promise<Traveler | undefined> {
   const [traveler] = await transaction
-    .select()
+    .select(travelerColumns)
     .from(travelers)
     .where(eq(travelers.recoveryHash, recoveryHash))
     .for('share');
@@ -49,7 +57,7 @@ export async function insertTraveler(
   db: Database,
   values: typeof travelers.$inferInsert,
 ): Promise<Traveler> {
-  return getOnlyRow(await db.insert(travelers).values(values).returning());
+  return getOnlyRow(await db.insert(travelers).values(values).returning(travelerColumns));
 }
 
 export async function updateTraveler(
@@ -61,6 +69,6 @@ export async function updateTraveler(
     .update(travelers)
     .set(changes)
     .where(eq(travelers.id, travelerId))
-    .returning();
+    .returning(travelerColumns);
   return traveler;
 }

@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import { viewerIdParameter } from '../access/conditions.ts';
+import { formatTime } from '../db/columns.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
 import { createPage, defineKeyset, rowLimit } from '../db/pagination.ts';
 import { blocks, travelers } from '../db/schema.ts';
@@ -18,8 +19,8 @@ const selectBlocks = prepareStatement('selectBlocks', (db) =>
     .select({
       id: blocks.id,
       code: travelers.code,
-      createdAt: blocks.createdAt,
-      sortTime: blocks.createdAt,
+      createdAt: formatTime(blocks.createdAt),
+      sortTime: keyset.sortTime,
     })
     .from(blocks)
     .innerJoin(travelers, eq(travelers.id, blocks.blockedId))

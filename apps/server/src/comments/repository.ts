@@ -6,6 +6,7 @@ import {
   isOwnComment,
   viewerIdParameter,
 } from '../access/conditions.ts';
+import { formatTime } from '../db/columns.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
 import { createPage, defineKeyset, rowLimit } from '../db/pagination.ts';
 import { comments, logs, travelers } from '../db/schema.ts';
@@ -35,12 +36,12 @@ const commentColumns = {
   isLogAuthor,
   isViewerAuthor: isOwnComment,
   isHidden: sql<boolean>`${comments.hiddenAt} is not null`,
-  createdAt: comments.createdAt,
+  createdAt: formatTime(comments.createdAt),
 };
 
 const selectComments = prepareStatement('selectComments', (db) =>
   db
-    .select({ ...commentColumns, sortTime: comments.createdAt })
+    .select({ ...commentColumns, sortTime: keyset.sortTime })
     .from(comments)
     .innerJoin(logs, eq(logs.id, comments.logId))
     .where(and(isRequestedLog, isCommentVisible, keyset.isAfterCursor))

@@ -1,4 +1,7 @@
-import { is, SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { type Column, is, SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+
+const TIME_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
 type AliasedColumns<Columns> = {
   [Key in keyof Columns]: Columns[Key] extends SQL<infer Value> ? SQL.Aliased<Value> : Columns[Key];
@@ -27,8 +30,20 @@ export function aliasExpressions<Columns extends object>(
   ) as AliasedColumns<Columns>;
 }
 
-/** Selects `columns` as one JSON object, which takes Node less time to decode. */
-export function packAsJson(columns: Record<string, SQLWrapper>): SQL {
+/** Selects a time in the API's format, which spares Node parsing it and formatting it again. */
+export function formatTime<TimeColumn extends Column>(
+  column: TimeColumn,
+): SQL<TimeColumn['_']['notNull'] extends true ? string : string | null> {
+  return nestExpression(sql`to_char(${column} at time zone 'UTC', ${TIME_FORMAT})`);
+}
+
+/**
+ * Selects `columns` as one JSON object, which takes Node less time to decode. JSON has no dates,
+ * so a time must come from `formatTime`.
+ */
+export function packAsJson<Columns extends Record<string, SQLWrapper>>(
+  columns: Columns,
+): SQL<SelectResultFields<Columns>> {
   const fields = Object.entries(columns).map(
     ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
   );

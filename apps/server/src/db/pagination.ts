@@ -1,11 +1,18 @@
-import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { asc, type Column, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { ApiError } from '../http/apiError.ts';
-import { IdSchema, inputYearCheck, type Page, type PageQuery } from '../http/schemas.ts';
+import {
+  IdSchema,
+  inputYearCheck,
+  type Page,
+  type PageQuery,
+  TimeSchema,
+} from '../http/schemas.ts';
+import { formatTime } from './columns.ts';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
-const CursorSchema = z.tuple([z.iso.datetime({ precision: 3 }).check(inputYearCheck), IdSchema]);
+const CursorSchema = z.tuple([TimeSchema.check(inputYearCheck), IdSchema]);
 
 type SortDirection = 'ascending' | 'descending';
 
@@ -13,6 +20,8 @@ interface Keyset {
   /** Selects the rows that follow the cursor. */
   isAfterCursor: SQL;
   order: SQL[];
+  /** The column from which `createPage` builds the next cursor. */
+  sortTime: SQL<string | null>;
   /** Returns the values of the placeholders in `isAfterCursor` and `rowLimit`. */
   getValues(query: PageQuery): { cursorTime: string; cursorId: string; rowLimit: number };
 }
@@ -20,8 +29,8 @@ interface Keyset {
 /** One more than the page size: the extra row shows that another page exists. */
 export const rowLimit = sql.placeholder('rowLimit');
 
-function encodeCursor(time: Date, id: string): string {
-  return Buffer.from(`${time.toISOString()},${id}`).toString('base64url');
+function encodeCursor(time: string, id: string): string {
+  return Buffer.from(`${time},${id}`).toString('base64url');
 }
 
 function decodeCursor(cursor: string): [time: string, id: string] {
@@ -32,7 +41,7 @@ function decodeCursor(cursor: string): [time: string, id: string] {
   return result.data;
 }
 
-export function defineKeyset(time: SQLWrapper, id: SQLWrapper, direction: SortDirection): Keyset {
+export function defineKeyset(time: Column, id: SQLWrapper, direction: SortDirection): Keyset {
   const { operator, sortColumn, startTime } =
     direction === 'ascending'
       ? { operator: sql`>`, sortColumn: asc, startTime: '-infinity' }
@@ -41,6 +50,7 @@ export function defineKeyset(time: SQLWrapper, id: SQLWrapper, direction: SortDi
   return {
     isAfterCursor: sql`(${time}, ${id}) ${operator} ${cursorKey}`,
     order: [sortColumn(time), sortColumn(id)],
+    sortTime: formatTime(time),
     getValues({ cursor, limit }) {
       const [cursorTime, cursorId] = cursor ? decodeCursor(cursor) : [startTime, NIL_UUID];
       return { cursorTime, cursorId, rowLimit: limit + 1 };
@@ -48,8 +58,8 @@ export function defineKeyset(time: SQLWrapper, id: SQLWrapper, direction: SortDi
   };
 }
 
-/** `rows` must have been selected with `rowLimit`, and carry the keyset's time as `sortTime`. */
-export function createPage<Row extends { id: string; sortTime: Date | null }>(
+/** `rows` must have been selected with `rowLimit` and the keyset's `sortTime`. */
+export function createPage<Row extends { id: string; sortTime: string | null }>(
   rows: Row[],
   { limit }: PageQuery,
 ): Page<Row> {

@@ -59,7 +59,7 @@ function formatLog(log: ExportedLog, labels: Labels): string {
     log.firstObserverCode && `${labels.firstObserver} ${log.firstObserverCode}`,
   ];
   const blocks = [
-    `## ${log.writtenDate} ${getWrittenTime(log.writtenAt, log.utcOffsetMinutes)}`,
+    `## ${log.writtenDate} ${getWrittenTime(new Date(log.writtenAt), log.utcOffsetMinutes)}`,
     escapeMarkdown(log.text),
     log.photoId &&
       `![${escapeMarkdown(log.photoDescription ?? '')}](${getPhotoEntryName(log.photoId)})`,

@@ -24,7 +24,7 @@ const selectExportedLogs = prepareStatement('selectExportedLogs', (db) =>
       utcOffsetMinutes: logs.utcOffsetMinutes,
       writtenDate: logs.writtenDate,
       photoId: logs.photoId,
-      sortTime: logs.writtenAt,
+      sortTime: keyset.sortTime,
     })
     .from(logs)
     .where(and(isOwnLog, isNull(logs.deletedAt), keyset.isAfterCursor))

@@ -6,9 +6,9 @@ import { type Database, prepareStatement } from '../db/database.ts';
 import { defineKeyset, rowLimit } from '../db/pagination.ts';
 import { logs } from '../db/schema.ts';
 import type { Page, PageQuery } from '../http/schemas.ts';
-import { createLogPage, logPageColumns } from '../logs/pagination.ts';
-import type { VeiledLog } from '../logs/schemas.ts';
-import type { AccessibleLog } from '../logs/veil.ts';
+import { packedLogOrVeiledLog, veiledLogColumns } from '../logs/columns.ts';
+import { createLogPage } from '../logs/pagination.ts';
+import type { Log, VeiledLog } from '../logs/schemas.ts';
 
 const keyset = defineKeyset(logs.publishedAt, logs.id, 'descending');
 
@@ -46,7 +46,7 @@ const pageLogIds = sql`
 
 const selectFeedLogs = prepareStatement('selectFeedLogs', (db) =>
   db
-    .select({ ...logPageColumns, sortTime: logs.publishedAt })
+    .select({ id: logs.id, log: packedLogOrVeiledLog, sortTime: keyset.sortTime })
     .from(logs)
     .where(sql`${logs.id} = any(array(${pageLogIds}))`)
     .orderBy(...keyset.order),
@@ -57,14 +57,14 @@ export async function listAccessibleFeedLogs(
   viewerId: string,
   moonPhase: MoonPhase,
   query: PageQuery,
-): Promise<Page<AccessibleLog>> {
+): Promise<Page<Log | VeiledLog>> {
   const rows = await selectFeedLogs(db, { viewerId, moonPhase, ...keyset.getValues(query) });
   return createLogPage(rows, query);
 }
 
 const selectOldestVeiledLog = prepareStatement('selectOldestVeiledLog', (db) =>
   db
-    .select({ id: logs.id, moonPhase: logs.moonPhase, region: logs.region })
+    .select(veiledLogColumns)
     .from(logs)
     .where(and(isInPublicFeed, isLogVeiled))
     .orderBy(logs.publishedAt, logs.id)
@@ -75,7 +75,7 @@ export async function findOldestVeiledLog(
   db: Database,
   viewerId: string,
   moonPhase: MoonPhase,
-): Promise<Omit<VeiledLog, 'state'> | undefined> {
+): Promise<VeiledLog | undefined> {
   const [log] = await selectOldestVeiledLog(db, { viewerId, moonPhase });
   return log;
 }

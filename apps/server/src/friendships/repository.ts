@@ -1,7 +1,7 @@
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { isFriendshipWith, viewerIdParameter } from '../access/conditions.ts';
-import { nestExpression } from '../db/columns.ts';
+import { formatTime, nestExpression } from '../db/columns.ts';
 import { acquireTransactionLock, type Database, prepareStatement } from '../db/database.ts';
 import { createPage, defineKeyset, rowLimit } from '../db/pagination.ts';
 import { friendships, travelers } from '../db/schema.ts';
@@ -35,13 +35,13 @@ const friendshipColumns = {
   direction: sql<Friendship['direction']>`case when ${isOutgoing}
     then 'outgoing' else 'incoming'
   end`,
-  createdAt: friendships.createdAt,
-  acceptedAt: friendships.acceptedAt,
+  createdAt: formatTime(friendships.createdAt),
+  acceptedAt: formatTime(friendships.acceptedAt),
 };
 
 const selectFriendships = prepareStatement('selectFriendships', (db) =>
   db
-    .select({ ...friendshipColumns, sortTime: friendships.createdAt })
+    .select({ ...friendshipColumns, sortTime: keyset.sortTime })
     .from(friendships)
     .where(
       and(

@@ -15,8 +15,8 @@ export const ErrorResponseSchema = z
 export const IdSchema = z.guid().openapi({ format: 'uuid' });
 export const IdParamsSchema = z.object({ id: IdSchema });
 
-/** A time in a response. JSON serialization writes the Date in ISO 8601. */
-export const TimeSchema = z.date();
+/** A time in a response or a cursor: ISO 8601 in UTC, with milliseconds. */
+export const TimeSchema = z.iso.datetime({ precision: 3 });
 
 /** Refuses years that ISO 8601 allows but no device clock produces, such as 0000. */
 export const inputYearCheck = z.refine<string>(

@@ -7,10 +7,10 @@ import {
   logState,
   viewerIdParameter,
 } from '../access/conditions.ts';
-import { nestExpression, packAsJson } from '../db/columns.ts';
+import { formatTime, nestExpression, packAsJson } from '../db/columns.ts';
 import { comments, likes, logs, saves, travelers } from '../db/schema.ts';
 import { PHOTO_URL_PREFIX } from '../media/photoUrl.ts';
-import type { AccessibleLog } from './veil.ts';
+import type { Log, VeiledLog } from './schemas.ts';
 
 const MAX_RECOUNTED_COMMENTS = 50;
 
@@ -47,7 +47,7 @@ const isTextEditable = sql<boolean>`${isOwnLog}
 
 export const isRequestedLog = eq(logs.id, sql.placeholder('logId'));
 
-/** The fields of a Log as the viewer sees them. `applyVeil` uses `isVeiledForViewer`. */
+/** The fields of a Log, for a viewer with full access to it. */
 export const logColumns = {
   id: logs.id,
   state: nestExpression(logState),
@@ -60,23 +60,32 @@ export const logColumns = {
   photoDescription: logs.photoDescription,
   photoAspectRatio: logs.photoAspectRatio,
   musicUrl: logs.musicUrl,
-  writtenAt: logs.writtenAt,
+  writtenAt: formatTime(logs.writtenAt),
   utcOffsetMinutes: nestExpression(utcOffsetMinutes),
   isViewerAuthor: nestExpression(isOwnLog),
   isTextEditable: nestExpression(isTextEditable),
   authorCode: nestExpression(authorCode),
   firstObserverCode: logs.firstObserverCode,
-  observedAt: logs.observedAt,
+  observedAt: formatTime(logs.observedAt),
   likeCount: logs.likeCount,
   commentCount: nestExpression(commentCount),
   isLiked: nestExpression(hasViewerRow(likes)),
   isSaved: nestExpression(hasViewerRow(saves)),
-  isVeiledForViewer: nestExpression(isVeiledForViewer),
 };
 
-/** `logColumns` as one column. JSON carries the times as strings. */
-export const packedLog = packAsJson(logColumns).mapWith((log): AccessibleLog => ({
-  ...log,
-  writtenAt: new Date(log.writtenAt),
-  observedAt: log.observedAt && new Date(log.observedAt),
-}));
+export const veiledLogColumns = {
+  id: logs.id,
+  state: sql<'veiled'>`'veiled'`,
+  moonPhase: logs.moonPhase,
+  region: logs.region,
+};
+
+export const packedLog = packAsJson(logColumns);
+
+/** Applies the veil, so that the content of a veiled log does not leave PostgreSQL. */
+export const packedLogOrVeiledLog = nestExpression(sql<
+  Log | VeiledLog
+>`case when ${isVeiledForViewer}
+  then ${packAsJson(veiledLogColumns)}
+  else ${packedLog}
+end`);

@@ -6,7 +6,7 @@ import type { Dependencies } from '../dependencies.ts';
 import { ApiError, requireFound } from '../http/apiError.ts';
 import { attachPhoto } from '../media/service.ts';
 import { validateMusicUrl, validateOptionalText, validateRegion } from '../validation/input.ts';
-import { findLog, findLogAuthorId, insertLog, type NewLog } from './repository.ts';
+import { findLogAuthorId, findReadableLog, insertLog, type NewLog } from './repository.ts';
 import type { CreateLogRequest, Log } from './schemas.ts';
 import { assertShareable, validateLogText } from './validation.ts';
 
@@ -42,7 +42,7 @@ async function getReplayResult(
   if ((await findLogAuthorId(db, logId)) !== viewerId) {
     throw new ApiError('id_conflict', `id ${logId} is already in use`);
   }
-  return { log: requireFound(await findLog(db, viewerId, logId), 'log'), isCreated: false };
+  return { log: requireFound(await findReadableLog(db, viewerId, logId), 'log'), isCreated: false };
 }
 
 function insertLogWithPhoto(
@@ -56,7 +56,7 @@ function insertLogWithPhoto(
       return undefined;
     }
     await attachPhoto(transaction, viewerId, newLog.id, photoUrl);
-    return findLog(transaction, viewerId, newLog.id);
+    return findReadableLog(transaction, viewerId, newLog.id);
   });
 }
 

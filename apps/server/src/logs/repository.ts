@@ -1,31 +1,43 @@
 import { foldSearchText, getMoonAge, getMoonPhase, getWrittenDate } from '@moonline/domain';
 import { and, eq, exists, isNull, sql } from 'drizzle-orm';
 
-import { isLogAccessible, viewerIdParameter } from '../access/conditions.ts';
+import { isLogAccessible, isLogReadable, viewerIdParameter } from '../access/conditions.ts';
 import { batchCalls } from '../db/batching.ts';
 import { type Database, getOnlyRow, prepareStatement } from '../db/database.ts';
 import { comments, logs, photos, travelers } from '../db/schema.ts';
-import { isRequestedLog, logColumns, packedLog } from './columns.ts';
-import type { Log } from './schemas.ts';
-import type { AccessibleLog } from './veil.ts';
+import { isRequestedLog, logColumns, packedLog, packedLogOrVeiledLog } from './columns.ts';
+import type { Log, VeiledLog } from './schemas.ts';
 
 type EditableFields = Pick<Log, 'text' | 'visibility' | 'region'>;
 
-export interface NewLog
-  extends EditableFields, Pick<Log, 'id' | 'photoDescription' | 'musicUrl' | 'writtenAt'> {
+export interface NewLog extends EditableFields, Pick<Log, 'id' | 'photoDescription' | 'musicUrl'> {
+  writtenAt: Date;
   utcOffsetMinutes: number;
 }
 
 const selectLog = prepareStatement('selectLog', (db) =>
-  db.select({ log: packedLog }).from(logs).where(and(isRequestedLog, isLogAccessible)),
+  db.select({ log: packedLogOrVeiledLog }).from(logs).where(and(isRequestedLog, isLogAccessible)),
 );
 
 export async function findLog(
   db: Database,
   viewerId: string,
   logId: string,
-): Promise<AccessibleLog | undefined> {
+): Promise<Log | VeiledLog | undefined> {
   const [row] = await selectLog(db, { viewerId, logId });
+  return row?.log;
+}
+
+const selectReadableLog = prepareStatement('selectReadableLog', (db) =>
+  db.select({ log: packedLog }).from(logs).where(and(isRequestedLog, isLogReadable)),
+);
+
+export async function findReadableLog(
+  db: Database,
+  viewerId: string,
+  logId: string,
+): Promise<Log | undefined> {
+  const [row] = await selectReadableLog(db, { viewerId, logId });
   return row?.log;
 }
 
@@ -37,12 +49,12 @@ const selectLogForUpdate = prepareStatement('selectLogForUpdate', (db) =>
     .for('no key update'),
 );
 
-/** Like `findLog`, and keeps the log from changing until the transaction ends. */
+/** Keeps an accessible log from changing until the transaction ends. It does not apply the veil. */
 export async function lockLog(
   transaction: Database,
   viewerId: string,
   logId: string,
-): Promise<(AccessibleLog & { authorId: string }) | undefined> {
+): Promise<(Log & { authorId: string }) | undefined> {
   const [log] = await selectLogForUpdate(transaction, { viewerId, logId });
   return log;
 }

@@ -8,14 +8,13 @@ import { deliverNotification } from '../notifications/service.ts';
 import { recordFirstObservation } from './observationRepository.ts';
 import { eraseLog, findLog } from './repository.ts';
 import type { Log, VeiledLog } from './schemas.ts';
-import { applyVeil } from './veil.ts';
 
 export async function getLog(
   db: Database,
   viewerId: string,
   logId: string,
 ): Promise<Log | VeiledLog> {
-  return applyVeil(requireFound(await findLog(db, viewerId, logId), 'log'));
+  return requireFound(await findLog(db, viewerId, logId), 'log');
 }
 
 export async function observeLog(
@@ -34,7 +33,7 @@ export async function observeLog(
   }
   const log = requireFound(await findLog(db, viewer.id, logId), 'log');
   // The log became accessible between the two statements, so this request did not observe it.
-  if (log.isVeiledForViewer) {
+  if (!('text' in log)) {
     throw createVeiledError(logId);
   }
   return log;

@@ -7,7 +7,7 @@ import {
   isTravelerVisible,
   viewerIdParameter,
 } from '../access/conditions.ts';
-import { nestExpression } from '../db/columns.ts';
+import { formatTime, nestExpression } from '../db/columns.ts';
 import { comments, friendships, logs, notifications, sessions, travelers } from '../db/schema.ts';
 import type { Notification } from './schemas.ts';
 
@@ -35,7 +35,7 @@ export const notificationColumns = {
   logId: notifications.logId,
   logExcerpt: nestExpression(logExcerpt),
   isRead: notifications.isRead,
-  createdAt: notifications.createdAt,
+  createdAt: formatTime(notifications.createdAt),
 };
 
 export const deliveryColumns = {

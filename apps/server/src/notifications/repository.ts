@@ -18,7 +18,7 @@ const keyset = defineKeyset(notifications.createdAt, notifications.id, 'descendi
 
 const selectNotifications = prepareStatement('selectNotifications', (db) =>
   db
-    .select({ ...notificationColumns, sortTime: notifications.createdAt })
+    .select({ ...notificationColumns, sortTime: keyset.sortTime })
     .from(notifications)
     .where(and(isNotificationVisible, keyset.isAfterCursor))
     .orderBy(...keyset.order)

@@ -6,7 +6,8 @@ import { type Database, prepareStatement } from '../db/database.ts';
 import { defineKeyset, rowLimit } from '../db/pagination.ts';
 import { logs, saves } from '../db/schema.ts';
 import type { Page, PageQuery } from '../http/schemas.ts';
-import { createLogPage, logPageColumns } from '../logs/pagination.ts';
+import { packedLog } from '../logs/columns.ts';
+import { createLogPage } from '../logs/pagination.ts';
 import type { Log } from '../logs/schemas.ts';
 import type { CalendarDay, OwnLogQuery } from './schemas.ts';
 
@@ -24,7 +25,7 @@ const selectOwnLogs = prepareStatement('selectOwnLogs', (db) => {
   const moonPhase = sql`${sql.placeholder('moonPhase')}::moon_phase`;
   const writtenDate = sql`${sql.placeholder('writtenDate')}::date`;
   return db
-    .select({ ...logPageColumns, sortTime: logs.writtenAt })
+    .select({ id: logs.id, log: packedLog, sortTime: ownKeyset.sortTime })
     .from(logs)
     .where(
       and(
@@ -62,7 +63,7 @@ export async function listOwnLogs(
 
 const selectSavedLogs = prepareStatement('selectSavedLogs', (db) =>
   db
-    .select({ ...logPageColumns, sortTime: saves.createdAt })
+    .select({ id: logs.id, log: packedLog, sortTime: savedKeyset.sortTime })
     .from(saves)
     .innerJoin(logs, eq(logs.id, saves.logId))
     .where(and(eq(saves.travelerId, viewerIdParameter), isLogReadable, savedKeyset.isAfterCursor))
@@ -81,7 +82,7 @@ export async function listSavedLogs(
 
 const selectObservedLogs = prepareStatement('selectObservedLogs', (db) =>
   db
-    .select({ ...logPageColumns, sortTime: logs.observedAt })
+    .select({ id: logs.id, log: packedLog, sortTime: observedKeyset.sortTime })
     .from(logs)
     .where(
       and(eq(logs.firstObserverId, viewerIdParameter), isLogReadable, observedKeyset.isAfterCursor),

@@ -1,4 +1,4 @@
-/** Millisecond precision, because cursors pass through a JavaScript Date. */
+/** Millisecond precision, because a cursor has no more. */
 export const TIME = { withTimezone: true, precision: 3 } as const;
 
 export const CASCADE = { onDelete: 'cascade' } as const;

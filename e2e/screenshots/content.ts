@@ -14,6 +14,11 @@ export const CONTENT = {
       searchText: 'whole',
     },
     region: 'Lisbon, Portugal',
+    longAddress: {
+      city: 'San Pedro de Macorís',
+      province: null,
+      country: 'Dominican Republic',
+    },
     line: 'The bakery gave me the last warm one and I told nobody.',
     secondLine: 'No signal up here. Just wind.',
     paragraph:
@@ -44,6 +49,11 @@ export const CONTENT = {
       searchText: '달',
     },
     region: '서울, 대한민국',
+    longAddress: {
+      city: '산티아고데로스카바예로스',
+      province: null,
+      country: '도미니카 공화국',
+    },
     line: '빵집에서 마지막 남은 따뜻한 빵을 받았고, 아무에게도 말하지 않았다.',
     secondLine: '여기는 신호가 없다. 바람뿐이다.',
     paragraph:

@@ -29,6 +29,13 @@ test('write text', async ({ startCapture, traveler, content }) => {
   );
 });
 
+test('write with a long region', async ({ startCapture, traveler, content }) => {
+  const { app, screenshots, device, page } = await startCapture(traveler);
+  await device.setAddress(content.longAddress);
+  await app.openTab('write');
+  await screenshots.captureState('write-long-region', page.getByText(content.longAddress.city));
+});
+
 test('write attachments', async ({ startCapture, traveler, content }) => {
   const { app, screenshots, t, device } = await startCapture(traveler);
   const photo = await renderSeedPhoto('city');

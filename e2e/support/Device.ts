@@ -1,10 +1,11 @@
+import type { CoarseAddress } from '@moonline/domain';
 import { type CDPSession, expect, type Page } from '@playwright/test';
 
 import type { FakeServices } from '../../apps/mobile/dev/fakes/createFakeServices.ts';
 
 declare global {
   interface Window {
-    previewServices: Pick<FakeServices, 'lifecycle'>;
+    previewServices: Pick<FakeServices, 'lifecycle' | 'location'>;
   }
 }
 
@@ -32,6 +33,13 @@ export class Device {
   async resumeApp(): Promise<void> {
     await this.setLifecycleState('background');
     await this.setLifecycleState('active');
+  }
+
+  /** Sets the geocoder's answer until the next restart. */
+  async setAddress(address: CoarseAddress): Promise<void> {
+    await this.page.evaluate((newAddress) => {
+      window.previewServices.location.address = newAddress;
+    }, address);
   }
 
   /** apps/mobile/dev/README.md lists the settings. */

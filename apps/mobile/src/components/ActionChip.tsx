@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../theme/colors';
-import { radii, spacing } from '../theme/metrics';
+import { sizes, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -29,7 +29,7 @@ export function ActionChip({
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.target}>
       <View style={[styles.chip, isActive && styles.active]}>
         <Icon name={icon} color={color} size={17} />
-        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <AppText variant="label" color={color} style={styles.label}>
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} color={color} size={16} />}
@@ -46,7 +46,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.medium,
-    borderRadius: radii.pill,
+    paddingVertical: spacing.tiny,
+    borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
     borderColor: colors.outline,
   },

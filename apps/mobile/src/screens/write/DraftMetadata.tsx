@@ -2,7 +2,7 @@ import { getMoonAge, getMoonPhase } from '@moonline/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAddressRefresh, useRegion } from '../../application/region';
 import { useCurrentTime } from '../../application/useCurrentTime';
@@ -14,9 +14,13 @@ import { translateRegion } from '../../i18n/translateRegion';
 import { spacing } from '../../theme/metrics';
 import { RegionSheet } from './RegionSheet';
 
+/** The glyph and the longest word of a phase name, at a font scale of 1. */
+const MIN_PHASE_WIDTH = 84;
+
 /** The moon phase and the region that the log will carry. */
 export function DraftMetadata(): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const currentTime = useCurrentTime();
   const region = translateRegion(t, useRegion());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -24,10 +28,12 @@ export function DraftMetadata(): ReactElement {
   return (
     <>
       <View style={styles.row}>
-        <MoonGlyph age={getMoonAge(currentTime)} size={18} />
-        <AppText variant="label" style={styles.phase}>
-          {t(`phases.${getMoonPhase(currentTime)}`)}
-        </AppText>
+        <View style={[styles.phase, { flexBasis: MIN_PHASE_WIDTH * fontScale }]}>
+          <MoonGlyph age={getMoonAge(currentTime)} size={18} />
+          <AppText variant="label" style={styles.phaseName}>
+            {t(`phases.${getMoonPhase(currentTime)}`)}
+          </AppText>
+        </View>
         <ActionChip
           icon="map-marker-outline"
           trailingIcon="chevron-down"
@@ -42,6 +48,20 @@ export function DraftMetadata(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: 6, paddingBottom: spacing.tiny },
-  phase: { flexShrink: 0, maxWidth: '42%', marginRight: spacing.tiny },
+  // The region is never truncated: the phase name wraps first, and then the chip takes its own row.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.small,
+    paddingBottom: spacing.tiny,
+  },
+  phase: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: spacing.tiny,
+  },
+  phaseName: { flexShrink: 1 },
 });

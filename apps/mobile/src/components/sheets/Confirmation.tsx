@@ -6,10 +6,13 @@ import { Button } from '../Button';
 import { ErrorMessage } from '../ErrorMessage';
 import { useAction } from '../useAction';
 import { useCloseSheet } from './Sheet';
+import { SheetContent } from './SheetContent';
 import { SheetDismissButton } from './SheetDismissButton';
 import { SheetHeading } from './SheetHeading';
 
 type Props<Result> = Readonly<{
+  /** Rendered above the title. */
+  header?: ReactNode;
   title: string;
   message?: string;
   confirmLabel: string;
@@ -25,6 +28,7 @@ type Props<Result> = Readonly<{
 
 /** Sheet content that asks before it runs one action. */
 export function Confirmation<Result>({
+  header,
   title,
   message,
   confirmLabel,
@@ -41,29 +45,32 @@ export function Confirmation<Result>({
     closeSheet(() => onConfirmed?.(result));
   });
   return (
-    <>
+    <SheetContent
+      footer={
+        <>
+          {confirmation.errorMessage && (
+            <View style={styles.error}>
+              <ErrorMessage message={confirmation.errorMessage} />
+            </View>
+          )}
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            isDisabled={isConfirmDisabled}
+            isBusy={confirmation.isBusy}
+            onPress={confirmation.run}
+          />
+          <SheetDismissButton label={dismissLabel} />
+        </>
+      }
+    >
+      {header}
       <SheetHeading title={title} message={message} />
       {children}
-      {confirmation.errorMessage && (
-        <View style={styles.error}>
-          <ErrorMessage message={confirmation.errorMessage} />
-        </View>
-      )}
-      <View style={styles.buttons}>
-        <Button
-          variant={isDestructive ? 'destructive' : 'primary'}
-          label={confirmLabel}
-          isDisabled={isConfirmDisabled}
-          isBusy={confirmation.isBusy}
-          onPress={confirmation.run}
-        />
-        <SheetDismissButton label={dismissLabel} />
-      </View>
-    </>
+    </SheetContent>
   );
 }
 
 const styles = StyleSheet.create({
-  error: { alignItems: 'center' },
-  buttons: { gap: spacing.tiny, paddingTop: spacing.small },
+  error: { alignItems: 'center', paddingBottom: spacing.small },
 });

@@ -4,6 +4,7 @@ import type { IconName } from '../Icon';
 import { MenuRow } from '../MenuRow';
 import { RowGroup } from '../RowGroup';
 import { Sheet, useCloseSheet } from './Sheet';
+import { SheetContent } from './SheetContent';
 import { SheetDismissButton } from './SheetDismissButton';
 
 /** An item either replaces the menu with its `content`, or closes the sheet and calls `onSelected`. */
@@ -31,7 +32,7 @@ export function MenuSheet({ items, initialItemKey, header, onClosed }: Props): R
   return (
     <Sheet onClosed={onClosed}>
       {selectedItem?.content ?? (
-        <>
+        <SheetContent footer={<SheetDismissButton />}>
           {header}
           <RowGroup>
             {availableItems.map((item) => (
@@ -42,8 +43,7 @@ export function MenuSheet({ items, initialItemKey, header, onClosed }: Props): R
               />
             ))}
           </RowGroup>
-          <SheetDismissButton />
-        </>
+        </SheetContent>
       )}
     </Sheet>
   );

@@ -1,11 +1,10 @@
 import { BottomSheet } from '@expo/ui/community/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/metrics';
 
 /** The drag handle, and a strip of the backdrop that can be tapped. */
 const TOP_CLEARANCE = 64;
@@ -31,6 +30,7 @@ export function useCloseSheet(): CloseSheet {
 type Props = Readonly<{
   /** Called after a swipe, Android's back button or `closeSheet`. Unmount the sheet here. */
   onClosed: () => void;
+  /** Must render a `SheetContent`, which provides the padding and the scrolling. */
   children: ReactNode;
 }>;
 
@@ -73,20 +73,14 @@ export function Sheet({ onClosed, children }: Props): ReactElement {
       onClose={handleClosed}
       backgroundStyle={styles.background}
     >
-      <ScrollView
-        style={[styles.scrollView, { maxHeight }]}
-        contentContainerStyle={styles.content}
-        alwaysBounceVertical={false}
-        nestedScrollEnabled
-      >
+      <View style={[styles.container, { maxHeight }]}>
         <CloseSheetContext value={closeSheet}>{!isHidden && children}</CloseSheetContext>
-      </ScrollView>
+      </View>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   background: { backgroundColor: colors.surface },
-  scrollView: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
-  content: { gap: spacing.medium, padding: spacing.large, paddingBottom: spacing.extraLarge },
+  container: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
 });

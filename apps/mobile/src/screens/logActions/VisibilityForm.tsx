@@ -57,6 +57,14 @@ export function VisibilityForm({ log }: Readonly<{ log: Log }>): ReactElement {
           message={t('logActions.tooLongToShare', { limit: getLogTextLimit(visibility) })}
         />
       )}
+      {/* Above the preview, so that it is read without scrolling. */}
+      {revealsAuthor && (
+        <IconLabel
+          icon="information-outline"
+          color="accent"
+          label={t('logActions.revealsAuthor')}
+        />
+      )}
       {isShared && !isTooLong && (
         <Surface style={styles.preview}>
           <AppText variant="overline" color="textSecondary">
@@ -79,13 +87,6 @@ export function VisibilityForm({ log }: Readonly<{ log: Log }>): ReactElement {
             onChange={setRegion}
           />
         </Surface>
-      )}
-      {revealsAuthor && (
-        <IconLabel
-          icon="information-outline"
-          color="accent"
-          label={t('logActions.revealsAuthor')}
-        />
       )}
     </Confirmation>
   );

@@ -24,13 +24,17 @@ export function ObserveSheet({ log, isOldest, onObserved, onClosed }: Props): Re
   const code = useTravelerCode();
   return (
     <Sheet onClosed={onClosed}>
-      {isOldest && (
-        <AppText variant="overline" color="textSecondary" isCentered>
-          {t('observe.oldest')}
-        </AppText>
-      )}
-      <VeiledLogCard log={log} />
       <Confirmation
+        header={
+          <>
+            {isOldest && (
+              <AppText variant="overline" color="textSecondary" isCentered>
+                {t('observe.oldest')}
+              </AppText>
+            )}
+            <VeiledLogCard log={log} />
+          </>
+        }
         title={t('observe.title')}
         confirmLabel={t('observe.open')}
         dismissLabel={t('common.notNow')}

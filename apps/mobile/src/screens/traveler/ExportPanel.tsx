@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { useCloseSheet } from '../../components/sheets/Sheet';
+import { SheetContent } from '../../components/sheets/SheetContent';
 import { SheetDismissButton } from '../../components/sheets/SheetDismissButton';
 import { SheetHeading } from '../../components/sheets/SheetHeading';
 import { showToast } from '../../components/toast';
@@ -41,7 +42,15 @@ export function ExportPanel(): ReactElement {
   useEffect(() => () => abortController.abort(), [abortController]);
 
   return (
-    <>
+    <SheetContent
+      footer={
+        <>
+          {' '}
+          {download.errorMessage && <Button label={t('common.retry')} onPress={download.run} />}
+          <SheetDismissButton />
+        </>
+      }
+    >
       <SheetHeading title={t('export.action')} message={t('export.message')} />
       <View style={styles.status}>
         {download.errorMessage ? (
@@ -57,9 +66,7 @@ export function ExportPanel(): ReactElement {
           </>
         )}
       </View>
-      {download.errorMessage && <Button label={t('common.retry')} onPress={download.run} />}
-      <SheetDismissButton />
-    </>
+    </SheetContent>
   );
 }
 

@@ -7,6 +7,7 @@ import { useRuntime } from '../../application/runtimeContext';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { RadioGroup } from '../../components/RadioGroup';
 import { useCloseSheet } from '../../components/sheets/Sheet';
+import { SheetContent } from '../../components/sheets/SheetContent';
 import { SheetDismissButton } from '../../components/sheets/SheetDismissButton';
 import { SheetHeading } from '../../components/sheets/SheetHeading';
 import { useAction } from '../../components/useAction';
@@ -21,7 +22,7 @@ export function LanguagePanel(): ReactElement {
     closeSheet();
   });
   return (
-    <>
+    <SheetContent footer={<SheetDismissButton />}>
       <SheetHeading title={t('traveler.language')} />
       <RadioGroup
         label={t('traveler.language')}
@@ -30,7 +31,6 @@ export function LanguagePanel(): ReactElement {
         onChange={selection.run}
       />
       {selection.errorMessage && <ErrorMessage message={selection.errorMessage} />}
-      <SheetDismissButton />
-    </>
+    </SheetContent>
   );
 }

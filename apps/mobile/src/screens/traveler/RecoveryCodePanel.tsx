@@ -9,6 +9,7 @@ import {
 import { useRuntime } from '../../application/runtimeContext';
 import { Button } from '../../components/Button';
 import { Confirmation } from '../../components/sheets/Confirmation';
+import { SheetContent } from '../../components/sheets/SheetContent';
 import { SheetDismissButton } from '../../components/sheets/SheetDismissButton';
 import { SheetHeading } from '../../components/sheets/SheetHeading';
 import { RecoveryCodeCard } from '../recovery/RecoveryCodeCard';
@@ -24,27 +25,37 @@ export function RecoveryCodePanel({
   switch (step) {
     case 'confirmShow':
       return (
-        <>
+        <SheetContent
+          footer={
+            <>
+              <Button label={t('recoveryCode.showConfirm')} onPress={() => setStep('shown')} />
+              <SheetDismissButton />
+            </>
+          }
+        >
           <SheetHeading
             title={t('recoveryCode.showTitle')}
             message={t('recoveryCode.showMessage')}
           />
-          <Button label={t('recoveryCode.showConfirm')} onPress={() => setStep('shown')} />
-          <SheetDismissButton />
-        </>
+        </SheetContent>
       );
     case 'shown':
       return (
-        <>
+        <SheetContent
+          footer={
+            <>
+              <Button
+                variant="secondary"
+                icon="autorenew"
+                label={t('recoveryCode.replace')}
+                onPress={() => setStep('confirmReplace')}
+              />
+              <SheetDismissButton label={t('common.done')} />
+            </>
+          }
+        >
           {recoveryCode && <RecoveryCodeCard recoveryCode={recoveryCode} />}
-          <Button
-            variant="secondary"
-            icon="autorenew"
-            label={t('recoveryCode.replace')}
-            onPress={() => setStep('confirmReplace')}
-          />
-          <SheetDismissButton label={t('common.done')} />
-        </>
+        </SheetContent>
       );
     case 'confirmReplace':
       return (

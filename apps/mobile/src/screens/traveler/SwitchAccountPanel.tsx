@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getStoredRecoveryCode, useRecoveryCode } from '../../application/recoveryCode';
 import { Button } from '../../components/Button';
 import { useCloseSheet } from '../../components/sheets/Sheet';
+import { SheetContent } from '../../components/sheets/SheetContent';
 import { SheetDismissButton } from '../../components/sheets/SheetDismissButton';
 import { SheetHeading } from '../../components/sheets/SheetHeading';
 import { RecoveryCodeCard } from '../recovery/RecoveryCodeCard';
@@ -15,15 +16,20 @@ export function SwitchAccountPanel({
   const closeSheet = useCloseSheet();
   const recoveryCode = useRecoveryCode(getStoredRecoveryCode);
   return (
-    <>
+    <SheetContent
+      footer={
+        <>
+          <Button
+            label={t('recoveryCode.confirmSaved')}
+            isDisabled={!recoveryCode}
+            onPress={() => closeSheet(onConfirmed)}
+          />
+          <SheetDismissButton />
+        </>
+      }
+    >
       <SheetHeading title={t('switchAccount.title')} message={t('switchAccount.message')} />
       {recoveryCode && <RecoveryCodeCard recoveryCode={recoveryCode} />}
-      <Button
-        label={t('recoveryCode.confirmSaved')}
-        isDisabled={!recoveryCode}
-        onPress={() => closeSheet(onConfirmed)}
-      />
-      <SheetDismissButton />
-    </>
+    </SheetContent>
   );
 }

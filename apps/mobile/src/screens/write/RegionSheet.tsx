@@ -13,6 +13,7 @@ import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { RadioGroup } from '../../components/RadioGroup';
 import { Sheet } from '../../components/sheets/Sheet';
+import { SheetContent } from '../../components/sheets/SheetContent';
 import { SheetDismissButton } from '../../components/sheets/SheetDismissButton';
 import { SheetHeading } from '../../components/sheets/SheetHeading';
 import { useAction } from '../../components/useAction';
@@ -38,29 +39,36 @@ export function RegionSheet({ onClosed }: Readonly<{ onClosed: () => void }>): R
 
   return (
     <Sheet onClosed={onClosed}>
-      <SheetHeading title={t('region.title')} message={getMessage()} />
-      {choices.length > 1 && (
-        <RadioGroup
-          label={t('region.title')}
-          options={choices.map(({ granularity, region }) => ({
-            value: granularity,
-            label: translateRegion(t, region),
-          }))}
-          value={choices.find(({ region }) => region === currentRegion)?.granularity ?? null}
-          onChange={(granularity) => setRegionGranularity(runtime, granularity)}
-        />
-      )}
-      {enabling.errorMessage && <ErrorMessage message={enabling.errorMessage} />}
-      {permission !== 'granted' && (
-        <Button
-          variant="secondary"
-          icon="map-marker-outline"
-          label={isDenied ? t('common.openSettings') : t('region.turnOnLocation')}
-          isBusy={enabling.isBusy}
-          onPress={enabling.run}
-        />
-      )}
-      <SheetDismissButton label={t('common.done')} />
+      <SheetContent
+        footer={
+          <>
+            {permission !== 'granted' && (
+              <Button
+                variant="secondary"
+                icon="map-marker-outline"
+                label={isDenied ? t('common.openSettings') : t('region.turnOnLocation')}
+                isBusy={enabling.isBusy}
+                onPress={enabling.run}
+              />
+            )}
+            <SheetDismissButton label={t('common.done')} />
+          </>
+        }
+      >
+        <SheetHeading title={t('region.title')} message={getMessage()} />
+        {choices.length > 1 && (
+          <RadioGroup
+            label={t('region.title')}
+            options={choices.map(({ granularity, region }) => ({
+              value: granularity,
+              label: translateRegion(t, region),
+            }))}
+            value={choices.find(({ region }) => region === currentRegion)?.granularity ?? null}
+            onChange={(granularity) => setRegionGranularity(runtime, granularity)}
+          />
+        )}
+        {enabling.errorMessage && <ErrorMessage message={enabling.errorMessage} />}
+      </SheetContent>
     </Sheet>
   );
 }

@@ -6,10 +6,10 @@ import { deleteComment } from '../../application/comments';
 import { reportComment } from '../../application/reports';
 import { useRuntime } from '../../application/runtimeContext';
 import { AppText } from '../../components/AppText';
-import { Confirmation } from '../../components/sheets/Confirmation';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { showToast } from '../../components/toast';
 import { BlockConfirmation } from './BlockConfirmation';
+import { createDeleteMenuItem } from './createDeleteMenuItem';
 import { ReportForm } from './ReportForm';
 
 type Props = Readonly<{ log: Log; comment: Comment; onClosed: () => void }>;
@@ -41,22 +41,13 @@ export function CommentSheet({ log, comment, onClosed }: Props): ReactElement {
           isDestructive: true,
           content: <BlockConfirmation target={{ commentId: comment.id }} />,
         },
-        (comment.isViewerAuthor || log.isViewerAuthor) && {
-          key: 'delete',
-          icon: 'trash-can-outline',
-          label: t('common.delete'),
-          isDestructive: true,
-          content: (
-            <Confirmation
-              isDestructive
-              title={t('comments.deleteTitle')}
-              message={t('comments.deleteMessage')}
-              confirmLabel={t('common.delete')}
-              onConfirm={() => deleteComment(runtime, log.id, comment.id)}
-              onConfirmed={() => showToast(t('comments.deleted'))}
-            />
-          ),
-        },
+        (comment.isViewerAuthor || log.isViewerAuthor) &&
+          createDeleteMenuItem(t, {
+            title: t('comments.deleteTitle'),
+            message: t('comments.deleteMessage'),
+            onConfirm: () => deleteComment(runtime, log.id, comment.id),
+            onConfirmed: () => showToast(t('comments.deleted')),
+          }),
       ]}
     />
   );

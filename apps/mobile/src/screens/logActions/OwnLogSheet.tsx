@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Log } from '../../api/generatedApi';
 import { deleteLog } from '../../application/logs';
 import { useRuntime } from '../../application/runtimeContext';
-import { Confirmation } from '../../components/sheets/Confirmation';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { showToast } from '../../components/toast';
 import type { StackScreenProps } from '../../navigation/routes';
+import { createDeleteMenuItem } from './createDeleteMenuItem';
 import { VisibilityForm } from './VisibilityForm';
 
 export type OwnLogAction = 'visibility' | 'delete';
@@ -52,22 +52,12 @@ export function OwnLogSheet({ log, initialAction, onDeleted, onClosed }: Props):
           label: t('logActions.changeVisibility'),
           content: <VisibilityForm log={log} />,
         },
-        {
-          key: 'delete',
-          icon: 'trash-can-outline',
-          label: t('common.delete'),
-          isDestructive: true,
-          content: (
-            <Confirmation
-              isDestructive
-              title={t('logActions.deleteTitle')}
-              message={t('logActions.deleteMessage')}
-              confirmLabel={t('common.delete')}
-              onConfirm={() => deleteLog(runtime, log.id)}
-              onConfirmed={handleDeleted}
-            />
-          ),
-        },
+        createDeleteMenuItem(t, {
+          title: t('logActions.deleteTitle'),
+          message: t('logActions.deleteMessage'),
+          onConfirm: () => deleteLog(runtime, log.id),
+          onConfirmed: handleDeleted,
+        }),
       ]}
     />
   );

@@ -6,10 +6,10 @@ import { useRuntime } from '../../application/runtimeContext';
 import { AppText } from '../../components/AppText';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { IconLabel } from '../../components/IconLabel';
-import { Confirmation } from '../../components/sheets/Confirmation';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { useToastAction } from '../../components/useAction';
 import { translateError } from '../../i18n/translateError';
+import { createDeleteMenuItem } from './createDeleteMenuItem';
 
 type Props = Readonly<{ entry: OutboxEntry; onEdit: () => void; onClosed: () => void }>;
 
@@ -57,21 +57,12 @@ export function UnsentLogSheet({ entry, onEdit, onClosed }: Props): ReactElement
             label: t('outbox.makePrivate'),
             onSelected: () => resending.run({ visibility: 'private' }),
           },
-        {
-          key: 'discard',
-          icon: 'trash-can-outline',
+        createDeleteMenuItem(t, {
           label: t('outbox.discard'),
-          isDestructive: true,
-          content: (
-            <Confirmation
-              isDestructive
-              title={t('outbox.discardTitle')}
-              message={t('outbox.discardMessage')}
-              confirmLabel={t('outbox.discard')}
-              onConfirm={() => discardEntry(runtime, entry.id)}
-            />
-          ),
-        },
+          title: t('outbox.discardTitle'),
+          message: t('outbox.discardMessage'),
+          onConfirm: () => discardEntry(runtime, entry.id),
+        }),
       ]}
     />
   );

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { setOnline } from '../../../test-utils/devices';
 import {
@@ -113,6 +113,17 @@ describe('a new comment', () => {
     expect(await screen.findByText('Same here')).toBeOnTheScreen();
     expect(screen.getByText(traveler.code)).toBeOnTheScreen();
     expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue('');
+  });
+
+  test("is sent by the keyboard's Send key", async () => {
+    await renderSharedLog();
+    const field = screen.getByLabelText(COMMENT_LABEL);
+
+    await userEvent.type(field, 'Same here', { submitEditing: true });
+
+    // With the default `submitBehavior`, a multiline field inserts a line break and emits no event.
+    expect(field).toHaveProp('submitBehavior', 'blurAndSubmit');
+    expect(await screen.findByText('Same here')).toBeOnTheScreen();
   });
 
   test('is counted on the card in Sky', async () => {

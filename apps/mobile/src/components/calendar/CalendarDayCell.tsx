@@ -1,5 +1,5 @@
 import { getMoonAge, getMoonPhase } from '@moonline/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,15 +16,15 @@ type Props = Readonly<{
   logCount: number;
   isSelected: boolean;
   isToday: boolean;
-  onPress: () => void;
+  onSelect: (day: Date) => void;
 }>;
 
-export function CalendarDayCell({
+export const CalendarDayCell = memo(function CalendarDayCell({
   day,
   logCount,
   isSelected,
   isToday,
-  onPress,
+  onSelect,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const isWritten = logCount > 0;
@@ -38,7 +38,7 @@ export function CalendarDayCell({
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(day)}
       style={[styles.cell, isSelected && styles.selected]}
     >
       <View style={[styles.ring, isWritten ? styles.written : styles.unwritten]}>
@@ -49,7 +49,7 @@ export function CalendarDayCell({
       </AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: {

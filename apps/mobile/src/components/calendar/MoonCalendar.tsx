@@ -7,7 +7,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { min } from 'date-fns/min';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,7 +47,12 @@ export function MoonCalendar({
   onSelectDay,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const weeks = listWeeks(selectedDay, today, firstWeekday);
+  const monthStartMs = startOfMonth(selectedDay).getTime();
+  // The memoized cells compare `day` by identity.
+  const weeks = useMemo(
+    () => listWeeks(new Date(monthStartMs), today, firstWeekday),
+    [firstWeekday, monthStartMs, today],
+  );
   const monthTitle = formatDate(t, selectedDay, 'monthYear');
   useAnnouncement(monthTitle);
   const weekdayNames = weeks[0]?.map((day) => formatDate(t, day, 'weekdayInitial'));
@@ -60,13 +65,7 @@ export function MoonCalendar({
           label={t('calendar.previousMonth')}
           onPress={() => onSelectDay(addMonths(selectedDay, -1))}
         />
-        <AppText
-          role="heading"
-
-          variant="displaySmall"
-          isCentered
-          style={styles.cell}
-        >
+        <AppText role="heading" variant="displaySmall" isCentered style={styles.cell}>
           {monthTitle}
         </AppText>
         <IconButton
@@ -100,7 +99,7 @@ export function MoonCalendar({
                   logCount={logCountsByDate.get(formatIsoDate(day)) ?? 0}
                   isSelected={isSameDay(day, selectedDay)}
                   isToday={isSameDay(day, today)}
-                  onPress={() => onSelectDay(day)}
+                  onSelect={onSelectDay}
                 />
               )}
             </View>

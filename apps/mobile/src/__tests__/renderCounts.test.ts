@@ -1,9 +1,10 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import { createJsonResponse } from '../test-utils/faultProxy';
-import { listTexts, pressButton, scrollToRow } from '../test-utils/interactions';
+import { getButton, listTexts, pressButton, scrollToRow } from '../test-utils/interactions';
 import { proxy, waitForNetworkIdle } from '../test-utils/network';
-import { closeApp, renderFromTab, renderTab } from '../test-utils/renderApp';
+import { closeApp, countCommits, renderFromTab, renderTab } from '../test-utils/renderApp';
+import { renderSharedLog } from '../test-utils/renderLogDetail';
 import { createFriend, createTraveler } from '../test-utils/testTraveler';
 
 function listHostElements(root = screen.UNSAFE_root) {
@@ -39,6 +40,15 @@ describe('a keystroke in Write', () => {
     ]);
   });
 
+  test('commits once', async () => {
+    await renderTab('Write');
+    await typeText('Rai');
+
+    const commitCount = await countCommits(() => typeText('Rain'));
+
+    expect(commitCount).toBe(1);
+  });
+
   test('that makes the draft valid renders Post too', async () => {
     await renderTab('Write');
 
@@ -64,6 +74,23 @@ test('a like renders one of the cards in Sky', async () => {
   const renderedCardTexts = cardTexts.filter((text) => views.includes(text));
   expect(cardTexts).toHaveLength(8);
   expect(renderedCardTexts.map((text) => text.props.children)).toEqual(['Line 5']);
+});
+
+test('a like commits at most twice', async () => {
+  await renderSharedLog();
+
+  const commitCount = await countCommits(() => fireEventAsync.press(getButton('Like, 0 likes')));
+
+  expect(commitCount).toBeLessThanOrEqual(2);
+});
+
+test('a selection in the calendar renders only the previous and the new day', async () => {
+  await renderFromTab('Records', 'Calendar');
+
+  const views = await recordRenderedViews(() => pressButton(/^Monday, March 3,/));
+
+  const renderedDayNumbers = screen.getAllByText(/^\d+$/).filter((text) => views.includes(text));
+  expect(renderedDayNumbers.map((text) => text.props.children)).toEqual([3, 14]);
 });
 
 test.each([0, 2500])(

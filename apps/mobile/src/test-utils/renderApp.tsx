@@ -1,4 +1,5 @@
 import { renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import { App } from '../../App';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
@@ -7,10 +8,25 @@ import { openTab, pressButton, type TabName } from './interactions';
 import { proxy, waitForNetworkIdle, waitForRealtimeConnection } from './network';
 import { createTraveler, type TestTraveler } from './testTraveler';
 
+let commitCount = 0;
+
+/** Returns the number of commits that React's Profiler reports for `runAction` and its requests. */
+export async function countCommits(runAction: () => Promise<void>): Promise<number> {
+  await waitForNetworkIdle();
+  const initialCommitCount = commitCount;
+  await runAction();
+  await waitForNetworkIdle();
+  return commitCount - initialCommitCount;
+}
+
 /** Starts the app and waits for its first screen, but for no response. */
 export async function launchApp(device: FakeServices) {
   device.lifecycle.isSplashScreenVisible = true;
-  await renderAsync(<App services={device} />);
+  await renderAsync(
+    <Profiler id="App" onRender={() => (commitCount += 1)}>
+      <App services={device} />
+    </Profiler>,
+  );
   await waitFor(() => expect(device.lifecycle.isSplashScreenVisible).toBe(false));
   return device;
 }

@@ -1,9 +1,21 @@
 import { expect } from '@playwright/test';
 
+import type { App } from '../support/App.ts';
 import { test } from '../support/fixtures.ts';
 
 const LINE = 'Even the gulls gave up and walked.';
 const CONNECT_PACKET_PATTERN = /^40/;
+
+/** Compares the inline styles of Sky's cards across several frames, also while Sky is hidden. */
+function isFeedAnimating({ page }: App): Promise<boolean> {
+  return page.getByTestId('feed-list').evaluate(async (list) => {
+    const initialHtml = list.innerHTML;
+    for (let frameIndex = 0; frameIndex < 10; frameIndex++) {
+      await new Promise(requestAnimationFrame);
+    }
+    return list.innerHTML !== initialHtml;
+  });
+}
 
 test('a first observation reaches the open app of the author', async ({ openApp, server }) => {
   const [author, observer] = await server.createTravelers(2);
@@ -63,4 +75,32 @@ test.describe('with full motion', () => {
     await expect(observerApp.getText(`First observed by ${observer.code}`)).toBeVisible();
     await expect(authorApp.getButton(LINE)).toContainText(observer.code);
   });
+
+  const SKY_EXITS: Record<string, (app: App) => Promise<void>> = {
+    'on another tab': (app) => app.openTab('voyage'),
+    'under another screen': (app) => app.pressButton('Activity'),
+    'in the background': (app) => app.device.setLifecycleState('background'),
+    'under the lock screen': async (app) => {
+      await app.openTravelerItem('App lock');
+      await app.pressButton('Turn on');
+      await app.getText(app.t('appLock.enabled')).waitFor();
+      await app.openTab('sky');
+      await app.device.setPreviewSetting('authenticationResult', 'failed');
+      await app.device.resumeApp();
+      await app.getHeading(app.t('appLock.locked')).waitFor();
+    },
+  };
+
+  for (const [exitName, leaveSky] of Object.entries(SKY_EXITS)) {
+    test(`Sky's cards stop moving ${exitName}`, async ({ openApp, server, traveler }) => {
+      await (await server.createTraveler()).createLog(LINE);
+      const app = await openApp(traveler);
+      await app.getVeiledCards().waitFor();
+      await expect.poll(() => isFeedAnimating(app)).toBe(true);
+
+      await leaveSky(app);
+
+      await expect.poll(() => isFeedAnimating(app)).toBe(false);
+    });
+  }
 });

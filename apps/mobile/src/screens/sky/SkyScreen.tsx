@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { LogOrVeiledLog, VeiledLog } from '../../api/generatedApi';
+import { useIsAppLocked } from '../../application/appLock';
 import { useIsForeground } from '../../application/device';
 import { useFeed, type ObservationResult } from '../../application/feed';
 import { Button } from '../../components/Button';
@@ -21,7 +22,9 @@ export function SkyScreen({ navigation }: TabScreenProps<'Sky'>): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const feed = useFeed(isFocused);
-  const isVisible = useIsForeground() && isFocused;
+  const isForeground = useIsForeground();
+  const isLocked = useIsAppLocked();
+  const isVisible = isFocused && isForeground && !isLocked;
   const listRef = useRef<PagedListHandle>(null);
   const [prompt, setPrompt] = useState<{ log: VeiledLog; isOldest: boolean } | null>(null);
 

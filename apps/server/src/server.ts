@@ -44,7 +44,7 @@ async function createDependencies(config: Config, options: ServerOptions): Promi
     config,
     logger,
     db,
-    rateLimiter: createRateLimiter(db.$client, config.RATE_LIMIT_MULTIPLIER),
+    rateLimiter: createRateLimiter(db, config.RATE_LIMIT_MULTIPLIER),
     photoStore: await openPhotoStore(config.MEDIA_DIRECTORY),
     textModerator: options.textModerator ?? createTextModerator(),
     pushGateway: options.pushGateway ?? createQueuePushGateway(db),

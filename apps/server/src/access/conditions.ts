@@ -5,7 +5,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { blocks, comments, friendships, logs, reports, travelers } from '../db/schema.ts';
 import type { LogState } from '../logs/schemas.ts';
 
-/** Every statement that uses a condition from this module must supply `viewerId`. */
+/** The default viewer of each condition. A batch statement passes a column instead. */
 export const viewerIdParameter = sql`${sql.placeholder('viewerId')}::uuid`;
 
 /** Matches the row of `friendships` between the viewer and `travelerId`, in either direction. */
@@ -15,39 +15,47 @@ export function isFriendshipWith(travelerId: SQLWrapper): SQL {
   return sql`(least(${rowPair}) = least(${pair}) and greatest(${rowPair}) = greatest(${pair}))`;
 }
 
-export const viewerFriendIds = sql`(
-  select addressee_id from ${friendships}
-  where requester_id = ${viewerIdParameter} and status = 'accepted'
-  union all
-  select requester_id from ${friendships}
-  where addressee_id = ${viewerIdParameter} and status = 'accepted'
-)`;
-
-/** True unless the viewer blocks `travelerId` or is blocked by them. */
-function isUnblocked(travelerId: SQLWrapper): SQL {
-  return sql`${travelerId} not in (
-    select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerIdParameter}
+export function selectFriendIds(viewerId: SQLWrapper): SQL {
+  return sql`(
+    select addressee_id from ${friendships} where requester_id = ${viewerId} and status = 'accepted'
     union all
-    select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${viewerIdParameter}
+    select requester_id from ${friendships} where addressee_id = ${viewerId} and status = 'accepted'
   )`;
 }
 
-export function isTravelerVisible(travelerId: SQLWrapper): SQL {
-  return sql`(${isUnblocked(travelerId)} and not exists (
+/** True unless the viewer blocks `travelerId` or is blocked by them. */
+function isUnblocked(travelerId: SQLWrapper, viewerId: SQLWrapper): SQL {
+  return sql`${travelerId} not in (
+    select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerId}
+    union all
+    select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${viewerId}
+  )`;
+}
+
+export function isTravelerVisible(
+  travelerId: SQLWrapper,
+  viewerId: SQLWrapper = viewerIdParameter,
+): SQL {
+  return sql`(${isUnblocked(travelerId, viewerId)} and not exists (
     select from ${travelers}
     where ${travelers.id} = ${travelerId} and ${travelers.bannedAt} is not null
   ))`;
 }
 
-function isUnreported(targetId: SQLWrapper, reportColumn: SQLWrapper): SQL {
+function isUnreported(targetId: SQLWrapper, reportColumn: SQLWrapper, viewerId: SQLWrapper): SQL {
   return sql`${targetId} not in (
     select ${reportColumn} from ${reports}
-    where ${reports.reporterId} = ${viewerIdParameter} and ${reportColumn} is not null
+    where ${reports.reporterId} = ${viewerId} and ${reportColumn} is not null
   )`;
 }
 
-export const isOwnLog = sql<boolean>`(${logs.authorId} = ${viewerIdParameter})`;
-export const isOwnComment = sql<boolean>`(${comments.authorId} = ${viewerIdParameter})`;
+export function isOwnLog(viewerId: SQLWrapper = viewerIdParameter): SQL<boolean> {
+  return sql`(${logs.authorId} = ${viewerId})`;
+}
+
+export function isOwnComment(viewerId: SQLWrapper = viewerIdParameter): SQL<boolean> {
+  return sql`(${comments.authorId} = ${viewerId})`;
+}
 
 export const isLogVeiled = sql`(${logs.visibility} = 'public' and ${logs.observedAt} is null)`;
 
@@ -59,20 +67,26 @@ export const logState = sql<LogState>`case
 end`;
 
 /** The viewer may know that the log exists, if only as a veiled card. */
-export const isLogAccessible = sql`(${logs.deletedAt} is null and (${isOwnLog} or (
-  ${logs.hiddenAt} is null
-  and (
-    ${logs.visibility} = 'public'
-    or (${logs.visibility} = 'friends' and ${logs.authorId} in ${viewerFriendIds})
-  )
-  and ${isTravelerVisible(logs.authorId)}
-  and ${isUnreported(logs.id, reports.logId)}
-)))`;
+export function isLogAccessible(viewerId: SQLWrapper = viewerIdParameter): SQL {
+  return sql`(${logs.deletedAt} is null and (${isOwnLog(viewerId)} or (
+    ${logs.hiddenAt} is null
+    and (
+      ${logs.visibility} = 'public'
+      or (${logs.visibility} = 'friends' and ${logs.authorId} in ${selectFriendIds(viewerId)})
+    )
+    and ${isTravelerVisible(logs.authorId, viewerId)}
+    and ${isUnreported(logs.id, reports.logId, viewerId)}
+  )))`;
+}
 
-export const isVeiledForViewer = sql<boolean>`(${isLogVeiled} and not ${isOwnLog})`;
+export function isVeiledForViewer(viewerId: SQLWrapper = viewerIdParameter): SQL<boolean> {
+  return sql`(${isLogVeiled} and not ${isOwnLog(viewerId)})`;
+}
 
 /** The viewer has full access to the log. */
-export const isLogReadable = sql`(${isLogAccessible} and not ${isVeiledForViewer})`;
+export function isLogReadable(viewerId: SQLWrapper = viewerIdParameter): SQL {
+  return sql`(${isLogAccessible(viewerId)} and not ${isVeiledForViewer(viewerId)})`;
+}
 
 function isBlocking(blockerId: SQLWrapper, blockedId: SQLWrapper): SQL {
   return sql`(
@@ -82,11 +96,13 @@ function isBlocking(blockerId: SQLWrapper, blockedId: SQLWrapper): SQL {
 }
 
 /** The viewer may read the comment, given that they may read its row of `logs`. */
-export const isCommentVisible = sql`(${comments.deletedAt} is null and (${isOwnComment} or (
-  ${comments.hiddenAt} is null
-  and (${isOwnLog} or not (${comments.isFriendsOnly} and ${logs.visibility} = 'public'))
-  and ${isTravelerVisible(comments.authorId)}
-  and not ${isBlocking(logs.authorId, comments.authorId)}
-  and not ${isBlocking(comments.authorId, logs.authorId)}
-  and ${isUnreported(comments.id, reports.commentId)}
-)))`;
+export function isCommentVisible(viewerId: SQLWrapper = viewerIdParameter): SQL {
+  return sql`(${comments.deletedAt} is null and (${isOwnComment(viewerId)} or (
+    ${comments.hiddenAt} is null
+    and (${isOwnLog(viewerId)} or not (${comments.isFriendsOnly} and ${logs.visibility} = 'public'))
+    and ${isTravelerVisible(comments.authorId, viewerId)}
+    and not ${isBlocking(logs.authorId, comments.authorId)}
+    and not ${isBlocking(comments.authorId, logs.authorId)}
+    and ${isUnreported(comments.id, reports.commentId, viewerId)}
+  )))`;
+}

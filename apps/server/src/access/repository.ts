@@ -18,13 +18,13 @@ export interface CommentAccess {
   authorId: string;
 }
 
-export const logAccessColumns = { authorId: logs.authorId, isVeiledForViewer };
+export const logAccessColumns = { authorId: logs.authorId, isVeiledForViewer: isVeiledForViewer() };
 
 const selectLogAccess = prepareStatement('selectLogAccess', (db) =>
   db
     .select(logAccessColumns)
     .from(logs)
-    .where(and(eq(logs.id, sql.placeholder('logId')), isLogAccessible)),
+    .where(and(eq(logs.id, sql.placeholder('logId')), isLogAccessible())),
 );
 
 export async function findLogAccess(
@@ -41,7 +41,7 @@ const selectCommentAccess = prepareStatement('selectCommentAccess', (db) =>
     .select({ authorId: comments.authorId })
     .from(comments)
     .innerJoin(logs, eq(logs.id, comments.logId))
-    .where(and(eq(comments.id, sql.placeholder('commentId')), isLogReadable, isCommentVisible)),
+    .where(and(eq(comments.id, sql.placeholder('commentId')), isLogReadable(), isCommentVisible())),
 );
 
 export async function findCommentAccess(

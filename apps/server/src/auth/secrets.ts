@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
 
 import { CODE_ALPHABET, formatRecoveryCode, RECOVERY_CODE_LENGTH } from '@moonline/domain';
 
@@ -7,7 +7,7 @@ export function generateSessionToken(): string {
 }
 
 export function hashSessionToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token);
 }
 
 export function generateRecoveryCode(): string {

@@ -1,28 +1,33 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
-import { batchCalls } from '../db/batching.ts';
-import { type Database, prepareStatement } from '../db/database.ts';
+import { prepareBatchStatement } from '../db/batching.ts';
+import { packAsJson } from '../db/columns.ts';
+import type { Database } from '../db/database.ts';
 import { sessions, travelers } from '../db/schema.ts';
 import type { Viewer } from './viewer.ts';
 
-const selectViewers = prepareStatement('selectViewers', (db) =>
-  db
-    .select({
-      id: travelers.id,
-      code: travelers.code,
-      sessionId: sessions.id,
-      isBanned: sql<boolean>`${travelers.bannedAt} is not null`,
-      tokenHash: sessions.tokenHash,
-    })
-    .from(sessions)
-    .innerJoin(travelers, eq(travelers.id, sessions.travelerId))
-    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`),
+const selectViewer = prepareBatchStatement<{ tokenHash: string }, Viewer>(
+  'selectViewer',
+  { tokenHash: 'text' },
+  (db, batch) =>
+    db
+      .select({
+        ordinality: batch.ordinality,
+        result: packAsJson({
+          id: travelers.id,
+          code: travelers.code,
+          sessionId: sessions.id,
+          isBanned: sql<boolean>`${travelers.bannedAt} is not null`,
+        }),
+      })
+      .from(batch.table)
+      .innerJoin(sessions, eq(sessions.tokenHash, batch.columns.tokenHash))
+      .innerJoin(travelers, eq(travelers.id, sessions.travelerId)),
 );
 
-export const findViewer = batchCalls<string, Viewer | undefined>(async (db, tokenHashes) => {
-  const rows = await selectViewers(db, { tokenHashes });
-  return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
-});
+export function findViewer(db: Database, tokenHash: string): Promise<Viewer | undefined> {
+  return selectViewer(db, { tokenHash });
+}
 
 export async function insertSession(
   db: Database,

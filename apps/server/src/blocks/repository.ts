@@ -24,7 +24,7 @@ const selectBlocks = prepareStatement('selectBlocks', (db) =>
     })
     .from(blocks)
     .innerJoin(travelers, eq(travelers.id, blocks.blockedId))
-    .where(and(eq(blocks.blockerId, viewerIdParameter), keyset.isAfterCursor))
+    .where(and(eq(blocks.blockerId, viewerIdParameter), keyset.isAfterCursor()))
     .orderBy(...keyset.order)
     .limit(rowLimit),
 );

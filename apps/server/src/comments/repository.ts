@@ -34,7 +34,7 @@ const commentColumns = {
     then (select ${travelers.code} from ${travelers} where ${travelers.id} = ${comments.authorId})
   end`,
   isLogAuthor,
-  isViewerAuthor: isOwnComment,
+  isViewerAuthor: isOwnComment(),
   isHidden: sql<boolean>`${comments.hiddenAt} is not null`,
   createdAt: formatTime(comments.createdAt),
 };
@@ -44,7 +44,7 @@ const selectComments = prepareStatement('selectComments', (db) =>
     .select({ ...commentColumns, sortTime: keyset.sortTime })
     .from(comments)
     .innerJoin(logs, eq(logs.id, comments.logId))
-    .where(and(isRequestedLog, isCommentVisible, keyset.isAfterCursor))
+    .where(and(isRequestedLog, isCommentVisible(), keyset.isAfterCursor()))
     .orderBy(...keyset.order)
     .limit(rowLimit),
 );
@@ -65,7 +65,7 @@ const selectComment = prepareStatement('selectComment', (db) =>
     .select(commentColumns)
     .from(comments)
     .innerJoin(logs, eq(logs.id, comments.logId))
-    .where(and(isRequestedComment, isLogReadable, isCommentVisible)),
+    .where(and(isRequestedComment, isLogReadable(), isCommentVisible())),
 );
 
 export async function findComment(

@@ -56,7 +56,7 @@ export async function storeComment(
   logId: string,
   { id, text }: CreateCommentRequest,
 ): Promise<{ isCreated: boolean; delivery?: NotificationDelivery }> {
-  const log = requireFound(await lockLog(transaction, viewerId, logId), 'log');
+  const { log, authorId } = requireFound(await lockLog(transaction, viewerId, logId), 'log');
   assertCommentsOpen(log);
   const isFriendsOnly = log.visibility === 'friends';
   if (!(await insertComment(transaction, viewerId, { id, logId, text, isFriendsOnly }))) {
@@ -67,7 +67,7 @@ export async function storeComment(
   }
   const delivery = await insertNotification(transaction, {
     kind: 'comment',
-    recipientId: log.authorId,
+    recipientId: authorId,
     actorId: viewerId,
     logId,
     commentId: id,

@@ -3,6 +3,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { Pool, PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
+import { memoizeByKey } from '../memoize.ts';
 import { createPool } from './connection.ts';
 import { DEADLOCK_DETECTED, DriverError, getSqlState, isDatabaseUnavailable } from './errors.ts';
 
@@ -15,19 +16,8 @@ export type DatabasePool = Database & { $client: Pool };
 
 type PlaceholderValues = Record<string, unknown>;
 
-interface Preparable<Result> {
+export interface Preparable<Result> {
   prepare(name: string): { execute(values?: PlaceholderValues): Promise<Result> };
-}
-
-export function memoizeByKey<Key extends object, Value>(
-  createValue: (key: Key) => Value,
-): (key: Key) => Value {
-  const cache = new WeakMap<Key, Value>();
-  return (key) => {
-    const value = cache.get(key) ?? createValue(key);
-    cache.set(key, value);
-    return value;
-  };
 }
 
 export function createDatabasePool(

@@ -16,18 +16,34 @@ const CursorSchema = z.tuple([TimeSchema.check(inputYearCheck), IdSchema]);
 
 type SortDirection = 'ascending' | 'descending';
 
+export interface KeysetValues {
+  cursorTime: string;
+  cursorId: string;
+  rowLimit: number;
+}
+
+interface CursorOperands {
+  cursorTime: SQLWrapper;
+  cursorId: SQLWrapper;
+}
+
 interface Keyset {
-  /** Selects the rows that follow the cursor. */
-  isAfterCursor: SQL;
+  /** Selects the rows that follow the cursor: placeholders by default, or a batch's columns. */
+  isAfterCursor(cursor?: CursorOperands): SQL;
   order: SQL[];
   /** The column from which `createPage` builds the next cursor. */
   sortTime: SQL<string | null>;
   /** Returns the values of the placeholders in `isAfterCursor` and `rowLimit`. */
-  getValues(query: PageQuery): { cursorTime: string; cursorId: string; rowLimit: number };
+  getValues(query: PageQuery): KeysetValues;
 }
 
 /** One more than the page size: the extra row shows that another page exists. */
 export const rowLimit = sql.placeholder('rowLimit');
+
+const cursorPlaceholders = {
+  cursorTime: sql.placeholder('cursorTime'),
+  cursorId: sql.placeholder('cursorId'),
+};
 
 function encodeCursor(time: string, id: string): string {
   return Buffer.from(`${time},${id}`).toString('base64url');
@@ -46,9 +62,9 @@ export function defineKeyset(time: Column, id: SQLWrapper, direction: SortDirect
     direction === 'ascending'
       ? { operator: sql`>`, sortColumn: asc, startTime: '-infinity' }
       : { operator: sql`<`, sortColumn: desc, startTime: 'infinity' };
-  const cursorKey = sql`(${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`;
   return {
-    isAfterCursor: sql`(${time}, ${id}) ${operator} ${cursorKey}`,
+    isAfterCursor: ({ cursorTime, cursorId } = cursorPlaceholders) =>
+      sql`(${time}, ${id}) ${operator} (${cursorTime}, ${cursorId})`,
     order: [sortColumn(time), sortColumn(id)],
     sortTime: formatTime(time),
     getValues({ cursor, limit }) {

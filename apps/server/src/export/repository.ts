@@ -4,7 +4,7 @@ import { isOwnLog } from '../access/conditions.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
 import { createPage, defineKeyset, rowLimit } from '../db/pagination.ts';
 import { logs } from '../db/schema.ts';
-import { logColumns } from '../logs/columns.ts';
+import { packLog } from '../logs/columns.ts';
 import type { Log } from '../logs/schemas.ts';
 
 const BATCH_SIZE = 200;
@@ -20,14 +20,15 @@ const keyset = defineKeyset(logs.writtenAt, logs.id, 'ascending');
 const selectExportedLogs = prepareStatement('selectExportedLogs', (db) =>
   db
     .select({
-      ...logColumns,
+      id: logs.id,
+      log: packLog(),
       utcOffsetMinutes: logs.utcOffsetMinutes,
       writtenDate: logs.writtenDate,
       photoId: logs.photoId,
       sortTime: keyset.sortTime,
     })
     .from(logs)
-    .where(and(isOwnLog, isNull(logs.deletedAt), keyset.isAfterCursor))
+    .where(and(isOwnLog(), isNull(logs.deletedAt), keyset.isAfterCursor()))
     .orderBy(...keyset.order)
     .limit(rowLimit),
 );
@@ -42,7 +43,7 @@ export async function* iterateExportedLogs(
     const query = { cursor, limit: BATCH_SIZE };
     const rows = await selectExportedLogs(db, { viewerId, ...keyset.getValues(query) });
     const page = createPage(rows, query);
-    yield* page.items;
+    yield* page.items.map(({ log, ...otherFields }) => ({ ...log, ...otherFields }));
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
 }

@@ -1,55 +1,94 @@
 import type { MoonPhase } from '@moonline/domain';
-import { and, sql } from 'drizzle-orm';
+import { and, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { isLogAccessible, isLogVeiled, isOwnLog, viewerFriendIds } from '../access/conditions.ts';
+import {
+  isLogAccessible,
+  isLogVeiled,
+  isOwnLog,
+  selectFriendIds,
+  viewerIdParameter,
+} from '../access/conditions.ts';
+import { prepareBatchStatement } from '../db/batching.ts';
+import { nestExpression } from '../db/columns.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
-import { defineKeyset, rowLimit } from '../db/pagination.ts';
+import { defineKeyset, type KeysetValues } from '../db/pagination.ts';
 import { logs } from '../db/schema.ts';
 import type { Page, PageQuery } from '../http/schemas.ts';
-import { packedLogOrVeiledLog, veiledLogColumns } from '../logs/columns.ts';
-import { createLogPage } from '../logs/pagination.ts';
+import { packLogOrVeiledLog, packVeiledLog } from '../logs/columns.ts';
+import { createLogPage, type LogPageRow } from '../logs/pagination.ts';
 import type { Log, VeiledLog } from '../logs/schemas.ts';
+
+interface FeedRequest extends KeysetValues {
+  viewerId: string;
+  moonPhase: MoonPhase;
+}
+
+type FeedRow = LogPageRow<Log | VeiledLog>;
 
 const keyset = defineKeyset(logs.publishedAt, logs.id, 'descending');
 
-// The first two conditions repeat the predicate of the partial indexes, so that they are used.
-const isListed = sql`${logs.deletedAt} is null and ${logs.hiddenAt} is null and ${isLogAccessible}`;
+/** The first two conditions repeat the predicate of the partial indexes, so that they are used. */
+function isListed(viewerId: SQL): SQL {
+  return sql`${logs.deletedAt} is null and ${logs.hiddenAt} is null and ${isLogAccessible(viewerId)}`;
+}
 
-const isInPublicFeed = sql`${logs.visibility} = 'public'
-  and ${logs.moonPhase} = ${sql.placeholder('moonPhase')} and not ${isOwnLog} and ${isListed}`;
+function isInPublicFeed(viewerId: SQL, moonPhase: SQLWrapper): SQL {
+  return sql`${logs.visibility} = 'public' and ${logs.moonPhase} = ${moonPhase}
+    and not ${isOwnLog(viewerId)} and ${isListed(viewerId)}`;
+}
 
-// Merges one index page of public logs with one for each friend. When the public page is full,
-// a friend's log that is older than its last row cannot be in the result, so the scan stops there.
-const pageLogIds = sql`
-  with public_page as (
-    select id, published_at from ${logs}
-    where ${isInPublicFeed} and ${keyset.isAfterCursor}
-    order by published_at desc, id desc
-    limit ${rowLimit}
-  ), candidates as (
-    select * from public_page
-    union all
-    select friend_page.* from ${viewerFriendIds} as friends (friend_id), lateral (
+/**
+ * Merges one index page of public logs with one for each friend. When the public page is full,
+ * a friend's log that is older than its last row cannot be in the result, so the scan stops there.
+ */
+function selectPageLogIds(request: Record<keyof FeedRequest, SQL>): SQL {
+  const { viewerId, moonPhase, rowLimit } = request;
+  const isAfterCursor = keyset.isAfterCursor(request);
+  return sql`
+    with public_page as (
       select id, published_at from ${logs}
-      where author_id = friend_id and visibility = 'friends' and ${isListed}
-        and ${keyset.isAfterCursor}
-        and published_at >= (
-          select case when count(*) = ${rowLimit} then min(published_at) else '-infinity' end
-          from public_page
-        )
+      where ${isInPublicFeed(viewerId, moonPhase)} and ${isAfterCursor}
       order by published_at desc, id desc
       limit ${rowLimit}
-    ) as friend_page
-  )
-  select id from candidates order by published_at desc, id desc limit ${rowLimit}
-`;
+    ), candidates as (
+      select * from public_page
+      union all
+      select friend_page.* from ${selectFriendIds(viewerId)} as friends (friend_id), lateral (
+        select id, published_at from ${logs}
+        where author_id = friend_id and visibility = 'friends' and ${isListed(viewerId)}
+          and ${isAfterCursor}
+          and published_at >= (
+            select case when count(*) = ${rowLimit} then min(published_at) else '-infinity' end
+            from public_page
+          )
+        order by published_at desc, id desc
+        limit ${rowLimit}
+      ) as friend_page
+    )
+    select id from candidates order by published_at desc, id desc limit ${rowLimit}
+  `;
+}
 
-const selectFeedLogs = prepareStatement('selectFeedLogs', (db) =>
-  db
-    .select({ id: logs.id, log: packedLogOrVeiledLog, sortTime: keyset.sortTime })
-    .from(logs)
-    .where(sql`${logs.id} = any(array(${pageLogIds}))`)
-    .orderBy(...keyset.order),
+const selectFeedRows = prepareBatchStatement<FeedRequest, FeedRow[] | null>(
+  'selectFeedRows',
+  {
+    viewerId: 'uuid',
+    moonPhase: 'moon_phase',
+    cursorTime: 'timestamptz',
+    cursorId: 'uuid',
+    rowLimit: 'int',
+  },
+  (db, batch) => {
+    const feedRows = sql<FeedRow[] | null>`
+      select json_agg(feed_rows) from (
+        select ${packLogOrVeiledLog(batch.columns.viewerId)} as log, ${keyset.sortTime} as "sortTime"
+        from ${logs} where id = any(array(${selectPageLogIds(batch.columns)}))
+        order by published_at desc, id desc
+      ) as feed_rows`;
+    return db
+      .select({ ordinality: batch.ordinality, result: nestExpression(feedRows) })
+      .from(batch.table);
+  },
 );
 
 export async function listAccessibleFeedLogs(
@@ -58,15 +97,15 @@ export async function listAccessibleFeedLogs(
   moonPhase: MoonPhase,
   query: PageQuery,
 ): Promise<Page<Log | VeiledLog>> {
-  const rows = await selectFeedLogs(db, { viewerId, moonPhase, ...keyset.getValues(query) });
-  return createLogPage(rows, query);
+  const rows = await selectFeedRows(db, { viewerId, moonPhase, ...keyset.getValues(query) });
+  return createLogPage(rows ?? [], query);
 }
 
 const selectOldestVeiledLog = prepareStatement('selectOldestVeiledLog', (db) =>
   db
-    .select(veiledLogColumns)
+    .select({ log: packVeiledLog() })
     .from(logs)
-    .where(and(isInPublicFeed, isLogVeiled))
+    .where(and(isInPublicFeed(viewerIdParameter, sql.placeholder('moonPhase')), isLogVeiled))
     .orderBy(logs.publishedAt, logs.id)
     .limit(1),
 );
@@ -76,6 +115,6 @@ export async function findOldestVeiledLog(
   viewerId: string,
   moonPhase: MoonPhase,
 ): Promise<VeiledLog | undefined> {
-  const [log] = await selectOldestVeiledLog(db, { viewerId, moonPhase });
-  return log;
+  const [row] = await selectOldestVeiledLog(db, { viewerId, moonPhase });
+  return row?.log;
 }

@@ -47,7 +47,7 @@ const selectFriendships = prepareStatement('selectFriendships', (db) =>
       and(
         isVisible,
         eq(friendships.status, sql`coalesce(${sql.placeholder('status')}, ${friendships.status})`),
-        keyset.isAfterCursor,
+        keyset.isAfterCursor(),
       ),
     )
     .orderBy(...keyset.order)

@@ -1,9 +1,10 @@
 import type { HttpBindings } from '@hono/node-server';
-import { OpenAPIHono, type z } from '@hono/zod-openapi';
+import { OpenAPIHono, z } from '@hono/zod-openapi';
 import type { Context } from 'hono';
 
 import type { Viewer } from '../auth/viewer.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { memoizeByKey } from '../memoize.ts';
 import { ApiError } from './apiError.ts';
 
 export interface AppEnv {
@@ -27,6 +28,8 @@ export function createRouter(): OpenAPIHono<AppEnv> {
   });
 }
 
+const compileSchema = memoizeByKey((schema: z.ZodType) => z.compile(schema));
+
 /** Parses `body` through `schema` first, so that an undeclared field cannot leave the server. */
 export function sendJson<Body>(
   context: Context,
@@ -34,5 +37,5 @@ export function sendJson<Body>(
   body: NoInfer<Body>,
   status: 200 | 201 = 200,
 ): Response {
-  return context.json<unknown>(schema.parse(body), status);
+  return context.json<unknown>(compileSchema(schema).parse(body), status);
 }

@@ -14,7 +14,7 @@ const insertAndCountLike = prepareStatement('insertAndCountLike', (db) => {
       db
         .select(aliasExpressions(logAccessColumns))
         .from(logs)
-        .where(and(isRequestedLog, isLogAccessible)),
+        .where(and(isRequestedLog, isLogAccessible())),
     );
   const inserted = db.$with('inserted').as(
     db

@@ -6,7 +6,8 @@ import type { Dependencies } from '../dependencies.ts';
 import { ApiError, requireFound } from '../http/apiError.ts';
 import { attachPhoto } from '../media/service.ts';
 import { validateMusicUrl, validateOptionalText, validateRegion } from '../validation/input.ts';
-import { findLogAuthorId, findReadableLog, insertLog, type NewLog } from './repository.ts';
+import { insertLog, type NewLog } from './creationRepository.ts';
+import { findLogAuthorId, findReadableLog } from './repository.ts';
 import type { CreateLogRequest, Log } from './schemas.ts';
 import { assertShareable, validateLogText } from './validation.ts';
 

@@ -1,55 +1,62 @@
-import { and, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import { isLogAccessible, isVeiledForViewer, viewerIdParameter } from '../access/conditions.ts';
+import { isLogAccessible, isVeiledForViewer } from '../access/conditions.ts';
 import type { Viewer } from '../auth/viewer.ts';
-import { aliasExpressions } from '../db/columns.ts';
-import { type Database, prepareStatement } from '../db/database.ts';
+import { prepareBatchStatement } from '../db/batching.ts';
+import { packAsJson } from '../db/columns.ts';
+import type { Database } from '../db/database.ts';
 import { logs, notifications } from '../db/schema.ts';
 import { deliveryColumns, type NotificationDelivery } from '../notifications/columns.ts';
-import { isRequestedLog, packedLog } from './columns.ts';
+import { packLog } from './columns.ts';
 import type { Log } from './schemas.ts';
 
-const observeAndNotify = prepareStatement('observeAndNotify', (db) => {
-  const observed = db.$with('observed').as(
-    db
-      .update(logs)
-      .set({
-        observedAt: sql`now()`,
-        firstObserverId: viewerIdParameter,
-        firstObserverCode: sql`${sql.placeholder('viewerCode')}`,
+interface ObservationAttempt {
+  viewerId: string;
+  viewerCode: string;
+  logId: string;
+}
+
+interface FirstObservation {
+  log: Log;
+  delivery: NotificationDelivery;
+}
+
+const observeAndNotify = prepareBatchStatement<ObservationAttempt, FirstObservation>(
+  'observeAndNotify',
+  { viewerId: 'uuid', viewerCode: 'text', logId: 'uuid' },
+  (db, batch) => {
+    const { viewerId, viewerCode, logId } = batch.columns;
+    // The order keeps two batches from deadlocking. Of several rows for one log, one updates it.
+    const observed = db.$with('observed', {}).as(sql`
+      update ${logs}
+      set observed_at = now(), first_observer_id = ${viewerId}, first_observer_code = ${viewerCode}
+      from (select * from ${batch.table} order by log_id, ordinality) as batch
+      where id = ${logId} and ${isVeiledForViewer(viewerId)} and ${isLogAccessible(viewerId)}
+      returning ordinality, id, author_id, first_observer_id, ${packLog(viewerId)} as log
+    `);
+    const notified = db.$with('notified', {}).as(sql`
+      insert into ${notifications} (kind, recipient_id, actor_id, log_id)
+      select 'first_observation', author_id, first_observer_id, id from observed
+      returning log_id, ${packAsJson(deliveryColumns)} as delivery
+    `);
+    return db
+      .with(observed, notified)
+      .select({
+        ordinality: batch.ordinality,
+        result: { log: sql<Log>`log`, delivery: sql<NotificationDelivery>`delivery` },
       })
-      .where(and(isRequestedLog, isVeiledForViewer, isLogAccessible))
-      .returning({ id: logs.id, authorId: logs.authorId, log: packedLog.as('log') }),
-  );
-  const newNotification = db
-    .select({
-      id: sql`gen_random_uuid()`.as('id'),
-      kind: sql`'first_observation'`.as('kind'),
-      recipientId: observed.authorId,
-      actorId: viewerIdParameter.as('actor_id'),
-      logId: observed.id,
-      commentId: sql`null`.as('comment_id'),
-      isRead: sql`false`.as('is_read'),
-      createdAt: sql`now()`.as('created_at'),
-    })
-    .from(observed);
-  const delivery = db
-    .$with('delivery')
-    .as(
-      db.insert(notifications).select(newNotification).returning(aliasExpressions(deliveryColumns)),
-    );
-  return db.with(observed, delivery).select().from(observed).crossJoin(delivery);
-});
+      .from(sql`observed join notified on log_id = id`);
+  },
+);
 
 /**
  * Records the viewer as first observer and stores the author's notification, in one conditional
  * statement. Returns undefined unless the log was veiled for the viewer.
  */
-export async function recordFirstObservation(
+export function recordFirstObservation(
   db: Database,
   viewer: Pick<Viewer, 'id' | 'code'>,
   logId: string,
-): Promise<{ log: Log; delivery: NotificationDelivery } | undefined> {
-  const [row] = await observeAndNotify(db, { viewerId: viewer.id, viewerCode: viewer.code, logId });
-  return row && { log: row.observed.log, delivery: row.delivery };
+): Promise<FirstObservation | undefined> {
+  return observeAndNotify(db, { viewerId: viewer.id, viewerCode: viewer.code, logId });
 }

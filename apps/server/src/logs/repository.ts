@@ -1,22 +1,17 @@
-import { foldSearchText, getMoonAge, getMoonPhase, getWrittenDate } from '@moonline/domain';
-import { and, eq, exists, isNull, sql } from 'drizzle-orm';
+import { foldSearchText } from '@moonline/domain';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
-import { isLogAccessible, isLogReadable, viewerIdParameter } from '../access/conditions.ts';
-import { batchCalls } from '../db/batching.ts';
+import { isLogAccessible, isLogReadable } from '../access/conditions.ts';
+import { prepareBatchStatement } from '../db/batching.ts';
 import { type Database, getOnlyRow, prepareStatement } from '../db/database.ts';
-import { comments, logs, photos, travelers } from '../db/schema.ts';
-import { isRequestedLog, logColumns, packedLog, packedLogOrVeiledLog } from './columns.ts';
+import { comments, logs, photos } from '../db/schema.ts';
+import { isRequestedLog, packLog, packLogOrVeiledLog } from './columns.ts';
 import type { Log, VeiledLog } from './schemas.ts';
 
 type EditableFields = Pick<Log, 'text' | 'visibility' | 'region'>;
 
-export interface NewLog extends EditableFields, Pick<Log, 'id' | 'photoDescription' | 'musicUrl'> {
-  writtenAt: Date;
-  utcOffsetMinutes: number;
-}
-
 const selectLog = prepareStatement('selectLog', (db) =>
-  db.select({ log: packedLogOrVeiledLog }).from(logs).where(and(isRequestedLog, isLogAccessible)),
+  db.select({ log: packLogOrVeiledLog() }).from(logs).where(and(isRequestedLog, isLogAccessible())),
 );
 
 export async function findLog(
@@ -29,7 +24,7 @@ export async function findLog(
 }
 
 const selectReadableLog = prepareStatement('selectReadableLog', (db) =>
-  db.select({ log: packedLog }).from(logs).where(and(isRequestedLog, isLogReadable)),
+  db.select({ log: packLog() }).from(logs).where(and(isRequestedLog, isLogReadable())),
 );
 
 export async function findReadableLog(
@@ -43,9 +38,9 @@ export async function findReadableLog(
 
 const selectLogForUpdate = prepareStatement('selectLogForUpdate', (db) =>
   db
-    .select({ ...logColumns, authorId: logs.authorId })
+    .select({ log: packLog(), authorId: logs.authorId })
     .from(logs)
-    .where(and(isRequestedLog, isLogAccessible))
+    .where(and(isRequestedLog, isLogAccessible()))
     .for('no key update'),
 );
 
@@ -54,76 +49,25 @@ export async function lockLog(
   transaction: Database,
   viewerId: string,
   logId: string,
-): Promise<(Log & { authorId: string }) | undefined> {
-  const [log] = await selectLogForUpdate(transaction, { viewerId, logId });
-  return log;
+): Promise<{ log: Log; authorId: string } | undefined> {
+  const [row] = await selectLogForUpdate(transaction, { viewerId, logId });
+  return row;
 }
 
-const insertAndCountLog = prepareStatement('insertAndCountLog', (db) => {
-  const inserted = db.$with('inserted').as(
+const selectLogAuthorId = prepareBatchStatement<{ logId: string }, string>(
+  'selectLogAuthorId',
+  { logId: 'uuid' },
+  (db, batch) =>
     db
-      .insert(logs)
-      .values({
-        id: sql.placeholder('id'),
-        authorId: viewerIdParameter,
-        text: sql.placeholder('text'),
-        searchText: sql.placeholder('searchText'),
-        visibility: sql.placeholder('visibility'),
-        hasBeenFriendsOnly: sql`${sql.placeholder('visibility')} = 'friends'`,
-        publishedAt: sql`case when ${sql.placeholder('visibility')} <> 'private' then now() end`,
-        moonPhase: sql.placeholder('moonPhase'),
-        moonAge: sql.placeholder('moonAge'),
-        region: sql.placeholder('region'),
-        photoDescription: sql.placeholder('photoDescription'),
-        musicUrl: sql.placeholder('musicUrl'),
-        writtenAt: sql.placeholder('writtenAt'),
-        utcOffsetMinutes: sql.placeholder('utcOffsetMinutes'),
-        writtenDate: sql.placeholder('writtenDate'),
-      })
-      .onConflictDoNothing()
-      .returning({ log: packedLog.as('log') }),
-  );
-  const counted = db.$with('counted').as(
-    db
-      .update(travelers)
-      .set({
-        logCountAtPlanet: sql`${travelers.logCountAtPlanet} + 1`,
-        totalLogCount: sql`${travelers.totalLogCount} + 1`,
-      })
-      .where(and(eq(travelers.id, viewerIdParameter), exists(sql`(select from ${inserted})`))),
-  );
-  return db.with(inserted, counted).select().from(inserted);
-});
-
-/** Stores `log` and counts it in the voyage. Returns undefined if its id already exists. */
-export async function insertLog(
-  db: Database,
-  viewerId: string,
-  log: NewLog,
-): Promise<Log | undefined> {
-  const [row] = await insertAndCountLog(db, {
-    ...log,
-    viewerId,
-    searchText: foldSearchText(log.text),
-    moonPhase: getMoonPhase(log.writtenAt),
-    moonAge: getMoonAge(log.writtenAt),
-    writtenDate: getWrittenDate(log.writtenAt, log.utcOffsetMinutes),
-  });
-  return row?.log;
-}
-
-const selectLogAuthorIds = prepareStatement('selectLogAuthorIds', (db) =>
-  db
-    .select({ id: logs.id, authorId: logs.authorId })
-    .from(logs)
-    .where(sql`${logs.id} = any(${sql.placeholder('logIds')})`),
+      .select({ ordinality: batch.ordinality, result: logs.authorId })
+      .from(batch.table)
+      .innerJoin(logs, eq(logs.id, batch.columns.logId)),
 );
 
 /** Ignores the access rule, and finds deleted logs too. */
-export const findLogAuthorId = batchCalls<string, string | undefined>(async (db, logIds) => {
-  const rows = await selectLogAuthorIds(db, { logIds });
-  return logIds.map((logId) => rows.find((row) => row.id === logId.toLowerCase())?.authorId);
-});
+export function findLogAuthorId(db: Database, logId: string): Promise<string | undefined> {
+  return selectLogAuthorId(db, { logId });
+}
 
 export async function updateLogFields(
   db: Database,
@@ -142,9 +86,9 @@ export async function updateLogFields(
       ...(visibility !== 'private' && { publishedAt: sql`coalesce(${logs.publishedAt}, now())` }),
     })
     .where(isRequestedLog)
-    .returning(logColumns)
+    .returning({ log: packLog() })
     .execute({ viewerId, logId });
-  return getOnlyRow(rows);
+  return getOnlyRow(rows).log;
 }
 
 /** Erases the log and its comments, keeping their rows. Returns the ids of the photos to remove. */

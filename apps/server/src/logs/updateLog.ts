@@ -17,7 +17,7 @@ export async function updateLog(
   await assertLogAuthor(db, viewer.id, logId);
   return runTransaction(db, async (transaction) => {
     // The lock orders this update against an observation and against other updates.
-    const log = requireFound(await lockLog(transaction, viewer.id, logId), 'log');
+    const { log } = requireFound(await lockLog(transaction, viewer.id, logId), 'log');
     const visibility = request.visibility ?? log.visibility;
     const text = validateLogText(request.text ?? log.text, visibility);
     const region = request.region === undefined ? log.region : validateRegion(request.region);

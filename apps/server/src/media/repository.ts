@@ -24,7 +24,7 @@ const selectReadablePhoto = prepareStatement('selectReadablePhoto', (db) => {
   const readableLog = db
     .select({ id: logs.id })
     .from(logs)
-    .where(and(eq(logs.photoId, sql.placeholder('photoId')), isLogReadable));
+    .where(and(eq(logs.photoId, sql.placeholder('photoId')), isLogReadable()));
   return db
     .select({ id: photos.id })
     .from(photos)

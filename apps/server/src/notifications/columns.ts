@@ -49,8 +49,8 @@ const isRequestVisible = sql`
   from ${friendships} where ${isFriendshipWith(notifications.actorId)}`;
 
 const isContentVisible = sql`
-  select ${isLogReadable} and (${notifications.commentId} is null or (
-    select ${isCommentVisible} from ${comments} where ${comments.id} = ${notifications.commentId}
+  select ${isLogReadable()} and (${notifications.commentId} is null or (
+    select ${isCommentVisible()} from ${comments} where ${comments.id} = ${notifications.commentId}
   ))
   from ${logs} where ${logs.id} = ${notifications.logId}`;
 

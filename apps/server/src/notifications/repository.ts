@@ -20,7 +20,7 @@ const selectNotifications = prepareStatement('selectNotifications', (db) =>
   db
     .select({ ...notificationColumns, sortTime: keyset.sortTime })
     .from(notifications)
-    .where(and(isNotificationVisible, keyset.isAfterCursor))
+    .where(and(isNotificationVisible, keyset.isAfterCursor()))
     .orderBy(...keyset.order)
     .limit(rowLimit),
 );

@@ -1,7 +1,7 @@
 import { and, eq, not, sql } from 'drizzle-orm';
 
 import type { Viewer } from '../auth/viewer.ts';
-import { batchCalls } from '../db/batching.ts';
+import { prepareBatchStatement } from '../db/batching.ts';
 import { type Database, prepareStatement } from '../db/database.ts';
 import { notifications, pushDevices, pushMessages, sessions } from '../db/schema.ts';
 import { isNotificationVisible, notificationColumns } from '../notifications/columns.ts';
@@ -23,28 +23,34 @@ export async function deletePushDevice(db: Database, sessionId: string): Promise
   await db.delete(pushDevices).where(eq(pushDevices.sessionId, sessionId));
 }
 
-const insertPushMessages = prepareStatement('insertPushMessages', (db) =>
-  db.insert(pushMessages).select(
-    db
+const insertPushMessages = prepareBatchStatement<{ notificationId: string }, null>(
+  'insertPushMessages',
+  { notificationId: 'uuid' },
+  (db, batch) => {
+    const messages = db
       .select({
         sessionId: pushDevices.sessionId,
         notificationId: notifications.id,
         createdAt: sql`now()`.as('created_at'),
       })
-      .from(notifications)
+      .from(batch.table)
+      .innerJoin(notifications, eq(notifications.id, batch.columns.notificationId))
       .innerJoin(sessions, eq(sessions.travelerId, notifications.recipientId))
       .innerJoin(pushDevices, eq(pushDevices.sessionId, sessions.id))
-      .where(sql`${notifications.id} = any(${sql.placeholder('notificationIds')})`)
       // Skips a device or a notification that is being deleted, which would fail the whole insert.
-      .for('key share', { of: [notifications, pushDevices], skipLocked: true }),
-  ),
+      .for('key share', { of: [notifications, pushDevices], skipLocked: true });
+    const inserted = db.$with('inserted').as(db.insert(pushMessages).select(messages));
+    return db
+      .with(inserted)
+      .select({ ordinality: batch.ordinality, result: sql<null>`null` })
+      .from(batch.table);
+  },
 );
 
-/** Takes a notification's id, and queues a message for each device of its recipient. */
-export const enqueuePushMessages = batchCalls<string, undefined>(async (db, notificationIds) => {
-  await insertPushMessages(db, { notificationIds });
-  return notificationIds.map(() => undefined);
-});
+/** Queues a message for each device of the notification's recipient. */
+export async function enqueuePushMessages(db: Database, notificationId: string): Promise<void> {
+  await insertPushMessages(db, { notificationId });
+}
 
 const deleteAndSelectPushMessages = prepareStatement('deleteAndSelectPushMessages', (db) => {
   const dequeued = db.$with('dequeued').as(

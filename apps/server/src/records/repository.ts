@@ -6,7 +6,7 @@ import { type Database, prepareStatement } from '../db/database.ts';
 import { defineKeyset, rowLimit } from '../db/pagination.ts';
 import { logs, saves } from '../db/schema.ts';
 import type { Page, PageQuery } from '../http/schemas.ts';
-import { packedLog } from '../logs/columns.ts';
+import { packLog } from '../logs/columns.ts';
 import { createLogPage } from '../logs/pagination.ts';
 import type { Log } from '../logs/schemas.ts';
 import type { CalendarDay, OwnLogQuery } from './schemas.ts';
@@ -25,13 +25,13 @@ const selectOwnLogs = prepareStatement('selectOwnLogs', (db) => {
   const moonPhase = sql`${sql.placeholder('moonPhase')}::moon_phase`;
   const writtenDate = sql`${sql.placeholder('writtenDate')}::date`;
   return db
-    .select({ id: logs.id, log: packedLog, sortTime: ownKeyset.sortTime })
+    .select({ log: packLog(), sortTime: ownKeyset.sortTime })
     .from(logs)
     .where(
       and(
-        isOwnLog,
+        isOwnLog(),
         isNull(logs.deletedAt),
-        ownKeyset.isAfterCursor,
+        ownKeyset.isAfterCursor(),
         lt(logs.writtenAt, sql.placeholder('writtenBefore')),
         isWrittenBetween(
           sql`coalesce(${writtenDate}, '-infinity')`,
@@ -63,10 +63,12 @@ export async function listOwnLogs(
 
 const selectSavedLogs = prepareStatement('selectSavedLogs', (db) =>
   db
-    .select({ id: logs.id, log: packedLog, sortTime: savedKeyset.sortTime })
+    .select({ log: packLog(), sortTime: savedKeyset.sortTime })
     .from(saves)
     .innerJoin(logs, eq(logs.id, saves.logId))
-    .where(and(eq(saves.travelerId, viewerIdParameter), isLogReadable, savedKeyset.isAfterCursor))
+    .where(
+      and(eq(saves.travelerId, viewerIdParameter), isLogReadable(), savedKeyset.isAfterCursor()),
+    )
     .orderBy(...savedKeyset.order)
     .limit(rowLimit),
 );
@@ -82,10 +84,14 @@ export async function listSavedLogs(
 
 const selectObservedLogs = prepareStatement('selectObservedLogs', (db) =>
   db
-    .select({ id: logs.id, log: packedLog, sortTime: observedKeyset.sortTime })
+    .select({ log: packLog(), sortTime: observedKeyset.sortTime })
     .from(logs)
     .where(
-      and(eq(logs.firstObserverId, viewerIdParameter), isLogReadable, observedKeyset.isAfterCursor),
+      and(
+        eq(logs.firstObserverId, viewerIdParameter),
+        isLogReadable(),
+        observedKeyset.isAfterCursor(),
+      ),
     )
     .orderBy(...observedKeyset.order)
     .limit(rowLimit),
@@ -106,7 +112,7 @@ const selectCalendarDays = prepareStatement('selectCalendarDays', (db) => {
   return db
     .select({ date: logs.writtenDate, logCount: count() })
     .from(logs)
-    .where(and(isOwnLog, isNull(logs.deletedAt), isWrittenBetween(firstDate, lastDate)))
+    .where(and(isOwnLog(), isNull(logs.deletedAt), isWrittenBetween(firstDate, lastDate)))
     .groupBy(logs.writtenDate)
     .orderBy(logs.writtenDate);
 });

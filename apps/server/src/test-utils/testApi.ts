@@ -9,6 +9,7 @@ import {
   deleteAllRows,
   type TemporaryStorage,
 } from '../../dev/databases.ts';
+import { authenticateToken } from '../auth/service.ts';
 import { createLogger } from '../logger.ts';
 import { runReviewCommand } from '../review/command.ts';
 import { type RunningServer, type ServerOptions, startServer } from '../server.ts';
@@ -43,6 +44,8 @@ export function setUpTestApi({ environment, ...serverOptions }: TestApiOptions =
     createClient: (headers?: Record<string, string>) => new ApiClient(api.baseUrl, headers),
     createTraveler: () => TestTraveler.beginAccount(api.baseUrl),
     createTravelers: (count: number) => runConcurrently(count, api.createTraveler),
+    getViewer: (traveler: TestTraveler) =>
+      authenticateToken(server.dependencies.db, traveler.token),
     listPhotoFiles: () => readdir(storage.environment.MEDIA_DIRECTORY),
     runReviewCommand: (...args: string[]) => runReviewCommand(server.dependencies, 'tester', args),
 

@@ -2,7 +2,7 @@ import { bigint, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
 
 import { TIME } from './columnTypes.ts';
 
-/** rate-limiter-flexible dictates the names and the order of these columns. */
+/** `points` counts a key's requests in the window that ends at `expire`, in Unix milliseconds. */
 export const rateLimits = pgTable('rate_limits', {
   key: text().primaryKey(),
   points: integer().notNull().default(0),

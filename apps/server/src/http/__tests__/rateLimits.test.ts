@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
-import { buildLogRequest, listSortedStatuses, runConcurrently } from '../../test-utils/fixtures.ts';
+import {
+  buildLogRequest,
+  listSortedStatuses,
+  runConcurrently,
+  runSequentially,
+} from '../../test-utils/fixtures.ts';
 import { setUpTestApi } from '../../test-utils/testApi.ts';
 import type { TestTraveler } from '../../test-utils/testTraveler.ts';
 
@@ -60,6 +65,36 @@ describe('a multiplier that leaves one request', () => {
     );
 
     expect(listSortedStatuses(responses)).toEqual([201, 429, 429]);
+  });
+
+  test('admits the first request of each key in one batch', async () => {
+    const outcomes = await Promise.allSettled(
+      ['b', 'a', 'b'].map((key) => api.dependencies.rateLimiter.consume('createLog', key)),
+    );
+
+    expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
+  });
+
+  test('starts a new window when the previous one has ended', async () => {
+    const author = await api.createTraveler();
+    await author.createLog();
+    await api.queryRows('update rate_limits set expire = expire - 3600000');
+
+    const responses = await runSequentially(2, () =>
+      author.sendRequest('POST', '/logs', buildLogRequest()),
+    );
+
+    expect(responses).toMatchObject([{ status: 201 }, { status: 429 }]);
+  });
+
+  test('does not extend the window for a refused request', async () => {
+    const author = await api.createTraveler();
+    await author.createLog();
+    await api.queryRows('update rate_limits set expire = $1', [Date.now() + 600_000]);
+
+    const response = await author.sendRequest('POST', '/logs', buildLogRequest());
+
+    expect(Number(response.headers.get('Retry-After'))).toBeCloseTo(600, -2);
   });
 
   test('still acknowledges a replay', async () => {

@@ -1,6 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
+import DataLoader from 'dataloader';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 
@@ -12,10 +13,23 @@ import { createAdapterPool } from './adapterPool.ts';
 // A client sends nothing but its token.
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
 
+const PUBLICATION_DELAY_MS = 10;
+// This many usually fit in the 8,000 bytes of one NOTIFY.
+const MAX_PUBLICATION_SIZE = 16;
+
 type NoEvents = Record<string, never>;
 
 interface ServerEvents {
   notification(notification: Notification): void;
+}
+
+interface AddressedNotification {
+  sessionIds: string[];
+  notification: Notification;
+}
+
+interface InterServerEvents {
+  notifications(batch: readonly AddressedNotification[]): void;
 }
 
 /**
@@ -36,7 +50,7 @@ export function createSocketServer(
   logger: Logger,
 ): SocketServer {
   const adapterPool = createAdapterPool(databaseUrl, logger);
-  const io = new Server<NoEvents, ServerEvents, NoEvents, { sessionId: string }>({
+  const io = new Server<NoEvents, ServerEvents, InterServerEvents, { sessionId: string }>({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
@@ -61,12 +75,34 @@ export function createSocketServer(
   });
   io.on('connection', (socket) => socket.join(socket.data.sessionId));
 
+  function emitToLocalSockets(batch: readonly AddressedNotification[]): void {
+    for (const { sessionIds, notification } of batch) {
+      io.local.to(sessionIds).emit('notification', notification);
+    }
+  }
+  io.on('notifications', emitToLocalSockets);
+
+  // `io.to().emit()` would send one NOTIFY for each notification; this sends one for each batch.
+  const publisher = new DataLoader<AddressedNotification, void>(
+    async (batch) => {
+      emitToLocalSockets(batch);
+      io.serverSideEmit('notifications', batch);
+      return batch.map(() => undefined);
+    },
+    {
+      cache: false,
+      maxBatchSize: MAX_PUBLICATION_SIZE,
+      batchScheduleFn: (publishBatch) => setTimeout(publishBatch, PUBLICATION_DELAY_MS),
+    },
+  );
+  let lastPublication = Promise.resolve();
+
   // Socket.IO treats an empty list of rooms as every socket, so both calls check the length.
   return {
     attach: (httpServer) => io.attach(httpServer),
     emitNotification(sessionIds, notification) {
       if (sessionIds.length > 0) {
-        io.to(sessionIds).emit('notification', notification);
+        lastPublication = publisher.load({ sessionIds, notification });
       }
     },
     disconnectSessions(sessionIds) {
@@ -76,6 +112,7 @@ export function createSocketServer(
     },
     async close() {
       await io.close();
+      await lastPublication;
       await adapterPool.end();
     },
   };

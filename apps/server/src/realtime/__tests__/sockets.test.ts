@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { observeLog } from '../../logs/service.ts';
+import { runConcurrently } from '../../test-utils/fixtures.ts';
 import { startApiProcess } from '../../test-utils/processes.ts';
 import { connectSocket } from '../../test-utils/sockets.ts';
 import { setUpTestApi } from '../../test-utils/testApi.ts';
@@ -71,6 +73,21 @@ test('delivers an event to a client of another process', async () => {
   await requester.requestFriendship(addressee);
 
   await expect.poll(() => notifications).toMatchObject([{ actorCode: requester.code }]);
+});
+
+test('delivers a batch that exceeds the size of a NOTIFY to another process', async () => {
+  const otherProcess = await startApiProcess(api.storageEnvironment);
+  await api.waitForListeners(2);
+  const [author, observer] = await api.createTravelers(2);
+  const viewer = await api.getViewer(observer);
+  const logs = await runConcurrently(5, () => author.createLog({ text: '🏳️‍🌈'.repeat(140) }));
+  const { notifications } = await connectSocket(otherProcess.baseUrl, author.token);
+
+  await Promise.all(logs.map((log) => observeLog(api.dependencies, viewer, log.id)));
+
+  await expect
+    .poll(() => notifications.map((item) => item.logExcerpt))
+    .toEqual(logs.map((log) => log.text));
 });
 
 test("disconnects a deleted account's socket on another process", async () => {

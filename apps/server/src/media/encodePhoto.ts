@@ -9,6 +9,8 @@ const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 
 // Each image is decoded once, so the cache would only hold memory.
 sharp.cache(false);
+// The default is a thread for each core, and each thread has its own pixel buffers.
+sharp.concurrency(1);
 
 function hasSignature(bytes: Buffer, signature: Buffer): boolean {
   return bytes.subarray(0, signature.length).equals(signature);

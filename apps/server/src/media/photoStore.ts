@@ -1,4 +1,5 @@
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { type FileHandle, mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { ApiError } from '../http/apiError.ts';
@@ -11,6 +12,8 @@ export interface PhotoStore {
   readPhoto(photoId: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
   /** Also removes the remains of an interrupted write. A missing file is not an error. */
   removePhoto(photoId: string): Promise<void>;
+  /** Returns a file without a name, which is freed when it is closed or the process ends. */
+  writeTemporaryFile(chunks: AsyncIterable<Uint8Array>): Promise<FileHandle>;
 }
 
 function createUnavailableError(cause: unknown): ApiError {
@@ -23,6 +26,21 @@ async function syncDirectory(directory: string): Promise<void> {
   if (process.platform !== 'win32') {
     const handle = await open(directory);
     await handle.sync().finally(() => handle.close());
+  }
+}
+
+async function writeUnlinkedFile(
+  path: string,
+  chunks: AsyncIterable<Uint8Array>,
+): Promise<FileHandle> {
+  const file = await open(path, 'wx+', 0o600);
+  try {
+    await rm(path);
+    await writeFile(file, chunks);
+    return file;
+  } catch (error) {
+    await file.close();
+    throw error;
   }
 }
 
@@ -53,6 +71,11 @@ export async function openPhotoStore(directory: string): Promise<PhotoStore> {
     async removePhoto(photoId) {
       await rm(getTemporaryPath(photoId), { force: true });
       await rm(getPath(photoId), { force: true });
+    },
+    writeTemporaryFile(chunks) {
+      return writeUnlinkedFile(getTemporaryPath(randomUUID()), chunks).catch((error: unknown) => {
+        throw error instanceof ApiError ? error : createUnavailableError(error);
+      });
     },
   };
 }

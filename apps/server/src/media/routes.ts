@@ -1,22 +1,32 @@
 import { describeBinary, describeJson, describeResponses } from '../http/openApi.ts';
 import { createRouter, sendJson } from '../http/router.ts';
 import { IdParamsSchema } from '../http/schemas.ts';
-import { UploadedPhotoSchema, UploadPhotoRequestSchema } from './schemas.ts';
+import { receivePhoto } from './receivePhoto.ts';
+import { UploadedPhotoSchema } from './schemas.ts';
 import { getPhoto, uploadPhoto } from './service.ts';
-import { queueUpload } from './uploadQueue.ts';
 
 export const mediaRoutes = createRouter();
+
+// With a zod schema, the router would read the whole form into memory. `receivePhoto` validates it.
+const uploadPhotoRequest = mediaRoutes.openAPIRegistry.registerComponent(
+  'schemas',
+  'UploadPhotoRequest',
+  {
+    type: 'object',
+    properties: { photo: { type: 'string', format: 'binary' } },
+    required: ['photo'],
+  },
+);
 
 mediaRoutes.openapi(
   {
     operationId: 'uploadPhoto',
     method: 'post',
     path: '/media',
-    middleware: queueUpload,
     request: {
       body: {
         required: true,
-        content: { 'multipart/form-data': { schema: UploadPhotoRequestSchema } },
+        content: { 'multipart/form-data': { schema: uploadPhotoRequest.ref } },
       },
     },
     responses: describeResponses({
@@ -25,8 +35,9 @@ mediaRoutes.openapi(
   },
   async (context) => {
     const { dependencies, viewer } = context.var;
-    const bytes = Buffer.from(await context.req.valid('form').photo.arrayBuffer());
-    const photoUrl = await uploadPhoto(dependencies, viewer.id, bytes);
+    const photoUrl = await receivePhoto(context.req.raw, dependencies.photoStore, (photo) =>
+      uploadPhoto(dependencies, viewer.id, photo),
+    );
     return sendJson(context, UploadedPhotoSchema, { photoUrl }, 201);
   },
 );

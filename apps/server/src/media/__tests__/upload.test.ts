@@ -1,11 +1,12 @@
 import { mkdir, rm } from 'node:fs/promises';
+import { request } from 'node:http';
 
 import { MAX_PHOTO_BYTES } from '@moonline/domain';
 import sharp from 'sharp';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { allowBrowserPreview } from '../../../dev/cors.ts';
-import { buildPhotoForm, createImage } from '../../test-utils/fixtures.ts';
+import { buildPhotoForm, createImage, runConcurrently } from '../../test-utils/fixtures.ts';
 import { setUpTestApi } from '../../test-utils/testApi.ts';
 
 const api = setUpTestApi({ middleware: [allowBrowserPreview] });
@@ -89,6 +90,68 @@ test('refuses a form whose photo field is text', async () => {
   const response = await (await api.createTraveler()).sendRequest('POST', '/media', form);
 
   expect(response).toMatchObject({ status: 400, errorCode: 'invalid_request' });
+});
+
+test.each([0, 2])('refuses a form with %i photos', async (photoCount) => {
+  const form = new FormData();
+  for (let index = 0; index < photoCount; index++) {
+    form.append('photo', new Blob([jpeg]), 'photo.jpg');
+  }
+
+  const response = await (await api.createTraveler()).sendRequest('POST', '/media', form);
+
+  expect(response).toMatchObject({ status: 400, errorCode: 'invalid_request' });
+});
+
+test('refuses a body that is not a form', async () => {
+  const response = await (await api.createTraveler()).sendRequest('POST', '/media', { photo: '' });
+
+  expect(response).toMatchObject({ status: 415, errorCode: 'unsupported_media_type' });
+});
+
+test('accepts a chunked body', async () => {
+  const { body, headers } = new Response(buildPhotoForm(jpeg));
+
+  const response = await (
+    await api.createTraveler()
+  ).sendRawRequest('/media', {
+    method: 'POST',
+    headers: Object.fromEntries(headers),
+    body,
+    duplex: 'half',
+  });
+
+  expect(response.status).toBe(201);
+});
+
+describe('uploads that stall before their last byte', () => {
+  async function startStalledUpload() {
+    const { token } = await api.createTraveler();
+    const upload = request(`${api.baseUrl}/media`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${token}`,
+        'Content-Type': 'multipart/form-data; boundary=x',
+        'Content-Length': MAX_PHOTO_BYTES,
+      },
+    });
+    // Destroying the request emits an error.
+    upload.on('error', () => undefined);
+    onTestFinished(() => void upload.destroy());
+    await new Promise((resolve) => upload.write(Buffer.alloc(MAX_PHOTO_BYTES - 1), resolve));
+  }
+
+  test('delay no other upload', async () => {
+    await runConcurrently(3, startStalledUpload);
+
+    expect((await sendPhoto(jpeg)).status).toBe(201);
+  });
+
+  test('have no file that a crash could leave behind', async () => {
+    await startStalledUpload();
+
+    await expect.poll(api.listPhotoFiles).toEqual([]);
+  });
 });
 
 test('answers 503 and keeps no row when the store cannot be written', async () => {

@@ -3,5 +3,8 @@ import { runCommand } from './runCommand.ts';
 import { registerShutdownHandler, startServer } from './server.ts';
 
 await runCommand(async () => {
-  registerShutdownHandler(await startServer(parseConfig(ConfigSchema, process.env)));
+  const server = await startServer(parseConfig(ConfigSchema, process.env));
+  registerShutdownHandler(server);
+  const { address, port, dependencies } = server;
+  dependencies.logger.info({ address, port }, 'Server is listening');
 });

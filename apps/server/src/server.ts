@@ -31,6 +31,7 @@ export interface ServerOptions extends Partial<
 }
 
 export interface RunningServer {
+  address: string;
   port: number;
   dependencies: Dependencies;
   /** Stops listening, completes the requests in progress and closes every connection. */
@@ -68,8 +69,8 @@ export async function startServer(
   const stopCleanupJob = startCleanupJob(dependencies);
 
   const { address, port } = httpServer.address() as AddressInfo;
-  dependencies.logger.info({ address, port }, 'Server is listening');
   return {
+    address,
     port,
     dependencies,
     async close() {

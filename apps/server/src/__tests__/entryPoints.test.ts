@@ -48,6 +48,14 @@ test('exits with one line that names the host of an unreachable database', async
 describe('on SIGTERM', () => {
   const api = setUpTestApi();
 
+  test('exits with 0 right after its start', async () => {
+    const { child, exitCode } = await startApiProcess(api.storageEnvironment);
+
+    child.kill('SIGTERM');
+
+    expect(await exitCode).toBe(0);
+  });
+
   test('completes the request in progress, then exits with 0', async () => {
     const { baseUrl, child, exitCode } = await startApiProcess(api.storageEnvironment);
     const { socket } = await connectSocket(baseUrl, (await api.createTraveler()).token);

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { Pool, PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
@@ -5,6 +7,7 @@ import { createPool } from '../db/connection.ts';
 
 // One connection listens and the others publish.
 const ADAPTER_POOL_SIZE = 3;
+const CLOSE_TIMEOUT_MS = 1000;
 
 /**
  * Creates the pool of the Socket.IO adapter. The adapter replaces a lost LISTEN connection without
@@ -23,4 +26,9 @@ export function createAdapterPool(databaseUrl: string, logger: Logger): Pool {
     });
   });
   return pool;
+}
+
+/** Has a timeout, because an adapter that is closed while it connects keeps its connection. */
+export async function closeAdapterPool(pool: Pool): Promise<void> {
+  await Promise.race([pool.end(), setTimeout(CLOSE_TIMEOUT_MS, undefined, { ref: false })]);
 }

@@ -8,7 +8,7 @@ import { Server } from 'socket.io';
 import { authenticateToken } from '../auth/service.ts';
 import type { Database } from '../db/database.ts';
 import type { Notification } from '../notifications/schemas.ts';
-import { createAdapterPool } from './adapterPool.ts';
+import { closeAdapterPool, createAdapterPool } from './adapterPool.ts';
 
 // A client sends nothing but its token.
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
@@ -113,7 +113,7 @@ export function createSocketServer(
     async close() {
       await io.close();
       await lastPublication;
-      await adapterPool.end();
+      await closeAdapterPool(adapterPool);
     },
   };
 }

@@ -86,8 +86,8 @@ test('delivers a batch that exceeds the size of a NOTIFY to another process', as
   await Promise.all(logs.map((log) => observeLog(api.dependencies, viewer, log.id)));
 
   await expect
-    .poll(() => notifications.map((item) => item.logExcerpt))
-    .toEqual(logs.map((log) => log.text));
+    .poll(() => notifications.map((item) => item.logId))
+    .toEqual(logs.map((log) => log.id));
 });
 
 test("disconnects a deleted account's socket on another process", async () => {

@@ -1,4 +1,4 @@
-import { Client, Pool } from 'pg';
+import { Client, defaults, Pool } from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -14,6 +14,9 @@ const SESSION_SETTINGS = [
   'timezone=UTC',
 ];
 export const SESSION_OPTIONS = SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' ');
+
+// In local time, `pg` drops the seconds that the UTC offsets of early years have.
+defaults.parseInputDatesAsUTC = true;
 
 export function createPool(databaseUrl: string, logger: Logger, poolSize?: number): Pool {
   const pool = new Pool({

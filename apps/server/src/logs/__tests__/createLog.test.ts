@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { buildLogRequest, listSortedStatuses, runConcurrently } from '../../test-utils/fixtures.ts';
+import { startApiProcess } from '../../test-utils/processes.ts';
 import { setUpTestApi } from '../../test-utils/testApi.ts';
 
 const api = setUpTestApi();
@@ -115,6 +116,14 @@ test('clamps a future writtenAt to the server time', async () => {
   const response = await sendLog({ writtenAt: '2999-01-01T00:00:00Z' });
 
   expect(Date.parse(response.body.writtenAt)).toBeLessThanOrEqual(Date.now());
+});
+
+test("keeps writtenAt when the server's UTC offset at that time has seconds", async () => {
+  const { baseUrl } = await startApiProcess({ ...api.storageEnvironment, TZ: 'Asia/Seoul' });
+  const author = (await api.createTraveler()).switchServer(baseUrl);
+  const writtenAt = '1900-01-01T00:00:00.000Z';
+
+  expect(await author.createLog({ writtenAt })).toMatchObject({ writtenAt });
 });
 
 describe('a repeated id', () => {

@@ -4,7 +4,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { memoizeByKey } from '../memoize.ts';
 import { type Database, type Preparable, prepareStatement } from './database.ts';
-import { getSqlState } from './errors.ts';
+import { isRowError } from './errors.ts';
 
 /** PostgreSQL runs a statement on one core, so several small batches finish before a large one. */
 export const MAX_BATCH_SIZE = 8;
@@ -17,6 +17,8 @@ export interface Batch<Input> {
   /** Has the input's fields in snake case, and `ordinality`, which numbers the calls from 1. */
   table: SQL;
   columns: Record<keyof Input, SQL>;
+  /** The names of `columns`, separated by commas. */
+  columnList: SQL;
   ordinality: SQL<number>;
 }
 
@@ -31,12 +33,19 @@ function defineBatch<Input>(columnTypes: ColumnTypes<Input>): Batch<Input> {
     column: sql.identifier(toSnakeCase(name)),
     array: sql`${sql.placeholder(name)}::${sql.raw(type)}[]`,
   }));
+  const arrayList = sql.join(
+    fields.map((field) => field.array),
+    sql`, `,
+  );
+  const columnList = sql.join(
+    fields.map((field) => field.column),
+    sql`, `,
+  );
   const columns = fields.map(({ name, column }) => [name, sql`batch.${column}`]);
   return {
-    // Drizzle writes an array as a list in parentheses.
-    table: sql`unnest${fields.map((field) => field.array)}
-      with ordinality as batch ${fields.map((field) => field.column)}`,
+    table: sql`unnest(${arrayList}) with ordinality as batch (${columnList})`,
     columns: Object.fromEntries(columns),
+    columnList,
     ordinality: sql`ordinality::int`,
   };
 }
@@ -68,7 +77,7 @@ export function prepareBatchStatement<Input, Result>(
         (_input, index) => rows.find((row) => row.ordinality === index + 1)?.result,
       );
     } catch (error) {
-      if (inputs.length === 1 || getSqlState(error) === undefined) {
+      if (inputs.length === 1 || !isRowError(error)) {
         // DataLoader rejects the call whose result is an Error.
         return inputs.map(() => error as Error);
       }

@@ -1,6 +1,5 @@
 import { foldSearchText, getMoonAge, getMoonPhase, getWrittenDate } from '@moonline/domain';
 import { sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { prepareBatchStatement } from '../db/batching.ts';
 import type { Database } from '../db/database.ts';
@@ -42,26 +41,29 @@ const insertAndCountLog = prepareBatchStatement<Pick<LogRow, keyof typeof COLUMN
   'insertAndCountLog',
   COLUMN_TYPES,
   (db, batch) => {
-    const columnList = sql.raw(Object.keys(COLUMN_TYPES).map(toSnakeCase).join());
-    // Of several rows with one id, the first is inserted. Here and in `counted`, the order keeps
-    // two batches from deadlocking.
+    // Of several rows with one id, the first is inserted.
     const newLogs = db.$with('new_logs', {}).as(sql`
       select distinct on (id) * from ${batch.table} order by id, ordinality
     `);
     const inserted = db.$with('inserted', {}).as(sql`
-      insert into ${logs} (${columnList}, has_been_friends_only, published_at)
-      select ${columnList}, visibility = 'friends', case when visibility <> 'private' then now() end
+      insert into ${logs} (${batch.columnList}, has_been_friends_only, published_at)
+      select ${batch.columnList},
+        visibility = 'friends', case when visibility <> 'private' then now() end
       from new_logs
       on conflict do nothing
       returning id, author_id, ${packLog(logs.authorId)} as log
     `);
+    // Every batch locks its authors in the order of their ids, so that two cannot deadlock.
     const counted = db.$with('counted', {}).as(sql`
       update ${travelers} set
         log_count_at_planet = log_count_at_planet + log_count,
         total_log_count = total_log_count + log_count
       from (
-        select author_id, count(*) as log_count from inserted group by author_id order by author_id
-      ) as totals
+        select author_id, log_count
+        from (select author_id, count(*) as log_count from inserted group by author_id) as counts
+        join ${travelers} as authors on authors.id = author_id
+        order by author_id for no key update of authors
+      ) as locked_authors
       where id = author_id
     `);
     return db

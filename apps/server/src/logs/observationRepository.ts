@@ -26,7 +26,8 @@ const observeAndNotify = prepareBatchStatement<ObservationAttempt, FirstObservat
   { viewerId: 'uuid', viewerCode: 'text', logId: 'uuid' },
   (db, batch) => {
     const { viewerId, viewerCode, logId } = batch.columns;
-    // The order keeps two batches from deadlocking. Of several rows for one log, one updates it.
+    // Of several rows for one log, one updates it. Sorted batches reach their logs in one order,
+    // which avoids deadlocks at less cost than an explicit lock. A deadlock would be retried.
     const observed = db.$with('observed', {}).as(sql`
       update ${logs}
       set observed_at = now(), first_observer_id = ${viewerId}, first_observer_code = ${viewerCode}

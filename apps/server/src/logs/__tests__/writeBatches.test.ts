@@ -1,6 +1,8 @@
 // Calls that start together share one statement. HTTP requests cannot guarantee that.
 import { describe, expect, test } from 'vitest';
 
+import { updateTraveler } from '../../account/repository.ts';
+import { runTransaction } from '../../db/database.ts';
 import { buildLogRequest } from '../../test-utils/fixtures.ts';
 import { connectSocket } from '../../test-utils/sockets.ts';
 import { setUpTestApi } from '../../test-utils/testApi.ts';
@@ -8,6 +10,12 @@ import { createLog } from '../createLog.ts';
 import { observeLog } from '../service.ts';
 
 const api = setUpTestApi();
+
+async function waitUntilBlocked() {
+  const waitingSessions = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  await expect.poll(() => api.queryRows(waitingSessions)).toHaveLength(1);
+}
 
 describe('a batch of new logs', () => {
   test('returns each log to its author', async () => {
@@ -64,6 +72,34 @@ describe('a batch of new logs', () => {
     );
 
     expect(outcomes).toMatchObject([{ status: 'rejected' }, { value: { isCreated: true } }]);
+  });
+
+  test('locks no other author while it waits for the one with the lowest id', async () => {
+    const viewers = await Promise.all((await api.createTravelers(30)).map(api.getViewer));
+    const authors = viewers
+      .toSorted((first, second) => first.id.localeCompare(second.id))
+      .slice(0, 8);
+    // PostgreSQL scans a table of this size in its stored order, where an updated row comes last.
+    await api.queryRows(`update travelers set nickname = 'Last' where id = $1`, [authors[0].id]);
+    await api.queryRows('analyze');
+
+    const { results, unlockedRows } = await runTransaction(
+      api.dependencies.db,
+      async (transaction) => {
+        await updateTraveler(transaction, authors[0].id, { nickname: 'Locked' });
+        const results = authors.map((author) =>
+          createLog(api.dependencies, author, buildLogRequest()),
+        );
+        await waitUntilBlocked();
+        return {
+          results,
+          unlockedRows: await api.queryRows('select from travelers for no key update skip locked'),
+        };
+      },
+    );
+    await Promise.all(results);
+
+    expect(unlockedRows).toHaveLength(29);
   });
 });
 

@@ -18,6 +18,9 @@ import { packLogOrVeiledLog, packVeiledLog } from '../logs/columns.ts';
 import { createLogPage, type LogPageRow } from '../logs/pagination.ts';
 import type { Log, VeiledLog } from '../logs/schemas.ts';
 
+/** With this many friends logs in a page's time span, every friend is looked up. */
+export const MAX_SPAN_LOG_COUNT = 100;
+
 interface FeedRequest extends KeysetValues {
   viewerId: string;
   moonPhase: MoonPhase;
@@ -27,40 +30,47 @@ type FeedRow = LogPageRow<Log | VeiledLog>;
 
 const keyset = defineKeyset(logs.publishedAt, logs.id, 'descending');
 
-/** The first two conditions repeat the predicate of the partial indexes, so that they are used. */
-function isListed(viewerId: SQL): SQL {
-  return sql`${logs.deletedAt} is null and ${logs.hiddenAt} is null and ${isLogAccessible(viewerId)}`;
-}
+// Repeats the predicate of the partial indexes, so that they are used.
+const isIndexed = sql`${logs.deletedAt} is null and ${logs.hiddenAt} is null`;
 
 function isInPublicFeed(viewerId: SQL, moonPhase: SQLWrapper): SQL {
   return sql`${logs.visibility} = 'public' and ${logs.moonPhase} = ${moonPhase}
-    and not ${isOwnLog(viewerId)} and ${isListed(viewerId)}`;
+    and not ${isOwnLog(viewerId)} and ${isIndexed} and ${isLogAccessible(viewerId)}`;
 }
 
 /**
- * Merges one index page of public logs with one for each friend. When the public page is full,
- * a friend's log that is older than its last row cannot be in the result, so the scan stops there.
+ * Merges one index page of public logs with one for each friend. When the public page is full, a
+ * friend's log can be in the result only if it is no older than that page's last row. Few friends
+ * logs are published in such a short span, so usually only their authors need a lookup.
  */
 function selectPageLogIds(request: Record<keyof FeedRequest, SQL>): SQL {
   const { viewerId, moonPhase, rowLimit } = request;
   const isAfterCursor = keyset.isAfterCursor(request);
+  const isFriendsLogInSpan = sql`visibility = 'friends' and ${isIndexed} and ${isAfterCursor}
+    and published_at >= (select start_time from span)`;
   return sql`
     with public_page as (
       select id, published_at from ${logs}
       where ${isInPublicFeed(viewerId, moonPhase)} and ${isAfterCursor}
       order by published_at desc, id desc
       limit ${rowLimit}
+    ), span (start_time) as (
+      select case when count(*) = ${rowLimit} then min(published_at) else '-infinity' end
+      from public_page
+    ), span_logs as (
+      select author_id from ${logs} where ${isFriendsLogInSpan}
+      order by published_at desc, id desc
+      limit ${MAX_SPAN_LOG_COUNT}
+    ), possible_authors as (
+      select friend_id from ${selectFriendIds(viewerId)} as friends (friend_id)
+      where friend_id in (select author_id from span_logs)
+        or (select count(*) from span_logs) = ${MAX_SPAN_LOG_COUNT}
     ), candidates as (
       select * from public_page
       union all
-      select friend_page.* from ${selectFriendIds(viewerId)} as friends (friend_id), lateral (
+      select friend_page.* from possible_authors, lateral (
         select id, published_at from ${logs}
-        where author_id = friend_id and visibility = 'friends' and ${isListed(viewerId)}
-          and ${isAfterCursor}
-          and published_at >= (
-            select case when count(*) = ${rowLimit} then min(published_at) else '-infinity' end
-            from public_page
-          )
+        where author_id = friend_id and ${isFriendsLogInSpan} and ${isLogAccessible(viewerId)}
         order by published_at desc, id desc
         limit ${rowLimit}
       ) as friend_page

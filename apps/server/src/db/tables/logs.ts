@@ -87,6 +87,9 @@ export const logs = pgTable(
     index('logs_friends_feed_index')
       .on(table.authorId, table.publishedAt, table.id)
       .where(sql`visibility = 'friends' and ${isNeitherDeletedNorHidden}`),
+    index('logs_friends_time_index')
+      .on(table.publishedAt, table.id)
+      .where(sql`visibility = 'friends' and ${isNeitherDeletedNorHidden}`),
     index('logs_veiled_index')
       .on(table.moonPhase, table.publishedAt, table.id)
       .where(sql`visibility = 'public' and observed_at is null and ${isNeitherDeletedNorHidden}`),

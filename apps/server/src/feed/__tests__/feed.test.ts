@@ -1,8 +1,9 @@
 import { SYNODIC_MONTH_DAYS } from '@moonline/domain';
 import { describe, expect, test } from 'vitest';
 
-import { getTimeDaysAgo, runSequentially } from '../../test-utils/fixtures.ts';
+import { getTimeDaysAgo, runConcurrently, runSequentially } from '../../test-utils/fixtures.ts';
 import { setUpTestApi } from '../../test-utils/testApi.ts';
+import { MAX_SPAN_LOG_COUNT } from '../repository.ts';
 
 const OTHER_PHASE_TIME = getTimeDaysAgo(10);
 const api = setUpTestApi();
@@ -29,6 +30,15 @@ describe('listFeedLogs', () => {
     expect(await friend.listItems('/feed')).toMatchObject([
       { id: log.id, authorCode: author.code },
     ]);
+  });
+
+  test("has a friend's log that many friends logs of a stranger have followed", async () => {
+    const { author, friend } = await api.createFriends();
+    const stranger = await api.createTraveler();
+    const log = await author.createLog({ visibility: 'friends' });
+    await runConcurrently(MAX_SPAN_LOG_COUNT, () => stranger.createLog({ visibility: 'friends' }));
+
+    expect(await friend.listIds('/feed')).toEqual([log.id]);
   });
 
   test('has no friends logs of a traveler whose request is pending', async () => {

@@ -1,0 +1,1 @@
+CREATE INDEX "logs_friends_time_index" ON "logs" USING btree ("published_at","id") WHERE visibility = 'friends' and deleted_at is null and hidden_at is null;

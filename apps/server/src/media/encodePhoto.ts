@@ -12,8 +12,8 @@ sharp.cache(false);
 // The default is a thread for each core, and each thread has its own pixel buffers.
 sharp.concurrency(1);
 
-function hasSignature(bytes: Buffer, signature: Buffer): boolean {
-  return bytes.subarray(0, signature.length).equals(signature);
+function hasSignature(bytes: Uint8Array, signature: Buffer): boolean {
+  return signature.equals(bytes.subarray(0, signature.length));
 }
 
 function throwInvalidPhoto(cause: unknown): never {
@@ -21,7 +21,9 @@ function throwInvalidPhoto(cause: unknown): never {
 }
 
 /** Re-encodes a JPEG or PNG as an upright JPEG of bounded size that has no metadata. */
-export async function encodePhoto(input: Buffer): Promise<{ bytes: Buffer; aspectRatio: number }> {
+export async function encodePhoto(
+  input: Uint8Array,
+): Promise<{ bytes: Buffer; aspectRatio: number }> {
   if (input.length > MAX_PHOTO_BYTES) {
     throw new ApiError(
       'photo_too_large',

@@ -35,7 +35,7 @@ mediaRoutes.openapi(
   },
   async (context) => {
     const { dependencies, viewer } = context.var;
-    const photoUrl = await receivePhoto(context.req.raw, dependencies.photoStore, (photo) =>
+    const photoUrl = await receivePhoto(context.env.incoming, dependencies.photoStore, (photo) =>
       uploadPhoto(dependencies, viewer.id, photo),
     );
     return sendJson(context, UploadedPhotoSchema, { photoUrl }, 201);

@@ -24,7 +24,7 @@ export async function removePhotos(
 export async function storePhoto(
   dependencies: StorageDependencies,
   ownerId: string,
-  input: Buffer,
+  input: Uint8Array,
 ): Promise<string> {
   const { bytes, aspectRatio } = await encodePhoto(input);
   // The row comes first, so that a crash cannot leave a file that the clean-up job does not know.
@@ -41,7 +41,7 @@ export async function storePhoto(
 export async function uploadPhoto(
   dependencies: Dependencies,
   viewerId: string,
-  input: Buffer,
+  input: Uint8Array,
 ): Promise<string> {
   await dependencies.rateLimiter.consume('uploadPhoto', viewerId);
   return storePhoto(dependencies, viewerId, input);

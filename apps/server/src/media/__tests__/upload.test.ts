@@ -109,8 +109,11 @@ test('refuses a body that is not a form', async () => {
   expect(response).toMatchObject({ status: 415, errorCode: 'unsupported_media_type' });
 });
 
-test('accepts a chunked body', async () => {
-  const { body, headers } = new Response(buildPhotoForm(jpeg));
+test.each([
+  [MAX_PHOTO_BYTES, 201],
+  [MAX_PHOTO_BYTES * 2, 413],
+])('answers a chunked upload of %i bytes with %i', async (byteCount, expectedStatus) => {
+  const { body, headers } = new Response(buildPhotoForm(Buffer.concat([jpeg], byteCount)));
 
   const response = await (
     await api.createTraveler()
@@ -121,7 +124,7 @@ test('accepts a chunked body', async () => {
     duplex: 'half',
   });
 
-  expect(response.status).toBe(201);
+  expect(response.status).toBe(expectedStatus);
 });
 
 describe('uploads that stall before their last byte', () => {

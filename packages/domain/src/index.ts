@@ -2,6 +2,7 @@ export * from './codes.ts';
 export * from './crisisLines.ts';
 export * from './enums.ts';
 export * from './moon.ts';
+export * from './moonPhaseNames.ts';
 export * from './musicLink.ts';
 export * from './parseResult.ts';
 export * from './photo.ts';

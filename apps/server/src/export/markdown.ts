@@ -1,7 +1,7 @@
 import {
   getWrittenTime,
   type Language,
-  type MoonPhase,
+  MOON_PHASE_NAMES,
   UNKNOWN_REGION,
   type Visibility,
 } from '@moonline/domain';
@@ -10,32 +10,16 @@ import type { Account } from '../account/schemas.ts';
 import { getPhotoEntryName } from './json.ts';
 import type { ExportedLog } from './repository.ts';
 
-type Labels = Record<MoonPhase | Visibility | 'firstObserver', string>;
+type Labels = Record<Visibility | 'firstObserver', string>;
 
 const LABELS: Record<Language, Labels> = {
   en: {
-    new: 'New moon',
-    waxing_crescent: 'Waxing crescent',
-    first_quarter: 'First quarter',
-    waxing_gibbous: 'Waxing gibbous',
-    full: 'Full moon',
-    waning_gibbous: 'Waning gibbous',
-    last_quarter: 'Last quarter',
-    waning_crescent: 'Waning crescent',
     private: 'Private',
     friends: 'Friends',
     public: 'Public',
     firstObserver: 'First observer',
   },
   ko: {
-    new: '삭',
-    waxing_crescent: '초승달',
-    first_quarter: '상현달',
-    waxing_gibbous: '차오르는 달',
-    full: '보름달',
-    waning_gibbous: '기우는 달',
-    last_quarter: '하현달',
-    waning_crescent: '그믐달',
     private: '비공개',
     friends: '친구 공개',
     public: '전체 공개',
@@ -51,9 +35,10 @@ function escapeMarkdown(text: string): string {
   return text.replace(INLINE_SYNTAX, '\\$&').replace(LIST_MARKER, '\\$&');
 }
 
-function formatLog(log: ExportedLog, labels: Labels): string {
+function formatLog(log: ExportedLog, language: Language): string {
+  const labels = LABELS[language];
   const details = [
-    labels[log.moonPhase],
+    MOON_PHASE_NAMES[language][log.moonPhase],
     log.region !== UNKNOWN_REGION && escapeMarkdown(log.region),
     labels[log.visibility],
     log.firstObserverCode && `${labels.firstObserver} ${log.firstObserverCode}`,
@@ -76,6 +61,6 @@ export async function* generateMarkdown(
 ): AsyncGenerator<string> {
   yield `# Moonline · ${account.code}\n`;
   for await (const log of logs) {
-    yield `\n${formatLog(log, LABELS[account.language])}\n`;
+    yield `\n${formatLog(log, account.language)}\n`;
   }
 }

@@ -1,3 +1,5 @@
+import { MOON_PHASE_NAMES } from '@moonline/domain';
+
 import { errors } from './errors';
 import { policies } from './policies';
 
@@ -46,16 +48,7 @@ export const en = {
     hoursAgo: '{{hours}} h',
     daysAgo: '{{days}} d',
   },
-  phases: {
-    new: 'New moon',
-    waxing_crescent: 'Waxing crescent',
-    first_quarter: 'First quarter',
-    waxing_gibbous: 'Waxing gibbous',
-    full: 'Full moon',
-    waning_gibbous: 'Waning gibbous',
-    last_quarter: 'Last quarter',
-    waning_crescent: 'Waning crescent',
-  },
+  phases: MOON_PHASE_NAMES.en,
   planets: {
     earth: 'Earth',
     mars: 'Mars',

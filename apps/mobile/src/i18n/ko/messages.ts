@@ -1,3 +1,5 @@
+import { MOON_PHASE_NAMES } from '@moonline/domain';
+
 import type { en } from '../en/messages';
 import type { Translation } from '../translation';
 import { errors } from './errors';
@@ -50,16 +52,7 @@ export const ko: Translation<typeof en> = {
     hoursAgo: '{{hours}}시간 전',
     daysAgo: '{{days}}일 전',
   },
-  phases: {
-    new: '삭',
-    waxing_crescent: '초승달',
-    first_quarter: '상현달',
-    waxing_gibbous: '차오르는 달',
-    full: '보름달',
-    waning_gibbous: '기우는 달',
-    last_quarter: '하현달',
-    waning_crescent: '그믐달',
-  },
+  phases: MOON_PHASE_NAMES.ko,
   planets: {
     earth: '지구',
     mars: '화성',

@@ -84,8 +84,8 @@ export function isVeiledForViewer(viewerId: SQLWrapper = viewerIdParameter): SQL
 }
 
 /** The viewer has full access to the log. */
-export function isLogReadable(viewerId: SQLWrapper = viewerIdParameter): SQL {
-  return sql`(${isLogAccessible(viewerId)} and not ${isVeiledForViewer(viewerId)})`;
+export function isLogReadable(): SQL {
+  return sql`(${isLogAccessible()} and not ${isVeiledForViewer()})`;
 }
 
 function isBlocking(blockerId: SQLWrapper, blockedId: SQLWrapper): SQL {
